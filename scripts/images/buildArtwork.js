@@ -1,0 +1,3 @@
+import {buildArtwork} from './artwork';
+
+buildArtwork();

@@ -1,0 +1,1 @@
+export {buildArtwork} from './artwork';
