@@ -1,0 +1,42 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  'nanoid',
+  'p-queue',
+  'p-timeout',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-worklets/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const createPlatformProject = platform => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/domain,scripts,plugins}/**/*.test.js'],
+      testPathIgnorePatterns: ['\\.media\\.test\\.js$'],
+    },
+  ],
+};
