@@ -1,12 +1,11 @@
 import {mkdir, readdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import sharp from 'sharp';
 import {writeAppIcons} from './appIcons';
 import {getEmojiSvg} from './emoji';
 import emojiNameByKey from './illustrations.json';
-import {createSvgDocument} from './svg';
+import {renderWebp} from './svg';
 
-const ILLUSTRATION_SIZE = 288;
+const ILLUSTRATION_FORMAT = {pixelSize: 288, webpOptions: {quality: 85}};
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
 const ILLUSTRATIONS_DIRECTORY = path.join(ASSETS_DIRECTORY, 'illustrations');
 const MODULE_PATH = path.join(__dirname, '../../src/catalog/illustrations.js');
@@ -14,10 +13,8 @@ const MODULE_PATH = path.join(__dirname, '../../src/catalog/illustrations.js');
 async function writeIllustrations() {
   await mkdir(ILLUSTRATIONS_DIRECTORY, {recursive: true});
   for (const [key, emojiName] of Object.entries(emojiNameByKey)) {
-    const svg = createSvgDocument(getEmojiSvg(emojiName), ILLUSTRATION_SIZE);
-    await sharp(Buffer.from(svg))
-      .webp({quality: 85})
-      .toFile(path.join(ILLUSTRATIONS_DIRECTORY, `${key}.webp`));
+    const webp = await renderWebp(getEmojiSvg(emojiName), ILLUSTRATION_FORMAT);
+    await writeFile(path.join(ILLUSTRATIONS_DIRECTORY, `${key}.webp`), webp);
   }
 }
 

@@ -1,1 +1,2 @@
 export {buildArtwork} from './artwork';
+export {getPictureSource, renderPicture} from './wordPictures';
