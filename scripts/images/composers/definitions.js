@@ -1,6 +1,6 @@
 // Imitates Fluent's lighting: a highlight at the top right, shade at the bottom left.
 function createShadingFilter(id, depth) {
-  return `<filter id="${id}" x="-25%" y="-25%" width="150%" height="150%" color-interpolation-filters="sRGB">
+  return `<filter id="${id}" x="-50%" y="-50%" width="200%" height="200%" color-interpolation-filters="sRGB">
     <feGaussianBlur in="SourceAlpha" stdDeviation="${depth}" result="blur"/>
     <feOffset in="blur" dx="${depth}" dy="${-depth}" result="shadeMask"/>
     <feFlood flood-color="#55205E" flood-opacity=".3"/>
