@@ -17,6 +17,4 @@ const handleRejection = event => {
 };
 
 export const ignoreAudioRejections = () =>
-  window.addEventListener('unhandledrejection', handleRejection, {
-    capture: true,
-  });
+  window.addEventListener('unhandledrejection', handleRejection);
