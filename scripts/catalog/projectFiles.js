@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 // Every path is relative to the project root.
-export const DATA_DIRECTORY = 'src/catalog/data';
+const DATA_DIRECTORY = 'src/catalog/data';
 export const CATEGORIES_PATH = `${DATA_DIRECTORY}/categories.json`;
 export const SOUNDS_PATH = `${DATA_DIRECTORY}/sounds.json`;
 export const MANIFEST_PATH = `${DATA_DIRECTORY}/mediaManifest.json`;
@@ -15,14 +15,19 @@ export function getItemsPath({id, kind}) {
   return `${DATA_DIRECTORY}/${kind}s/${id.replace(`${kind}_`, '')}.json`;
 }
 
-/** Parses a JSON file. Returns `undefined` if the file does not exist. */
-export function readJsonFile(rootDirectory, relativePath) {
+/** Returns `undefined` if the file does not exist. */
+export function readTextFile(rootDirectory, relativePath) {
   const filePath = path.join(rootDirectory, relativePath);
-  if (!fs.existsSync(filePath)) {
-    return undefined;
-  }
+  return fs.existsSync(filePath)
+    ? fs.readFileSync(filePath, 'utf8')
+    : undefined;
+}
+
+/** Returns `undefined` if the file does not exist. A syntax error names the file. */
+export function readJsonFile(rootDirectory, relativePath) {
+  const text = readTextFile(rootDirectory, relativePath);
   try {
-    return JSON.parse(fs.readFileSync(filePath, 'utf8'));
+    return text === undefined ? undefined : JSON.parse(text);
   } catch (error) {
     throw new Error(`${relativePath}: ${error.message}`, {cause: error});
   }

@@ -43,14 +43,14 @@ export function getRebuildReason({rootDirectory, state, target, sourceHash}) {
 
 /** Formats one key per line, so that a rebuilt file is a one-line diff. */
 function formatJsonEntries(targets, valuesByKey) {
-  const lines = targets.map(
+  const lines = sortBy(targets, ['key']).map(
     ({key}) => `  "${key}": ${JSON.stringify(valuesByKey[key])}`,
   );
   return `{\n${lines.join(',\n')}\n}\n`;
 }
 
-function formatBundledMediaModule(targets) {
-  const lines = targets
+export function formatBundledMediaModule(targets) {
+  const lines = sortBy(targets, ['key'])
     .filter(({tier}) => tier === 'free')
     .map(({key, filePath}) => `  ${key}: require('../../${filePath}'),`);
   return [
@@ -63,14 +63,11 @@ function formatBundledMediaModule(targets) {
 
 /** Writes the generated files for the built `targets`. Any other key in `state` is dropped. */
 export function writeBuildState(rootDirectory, state, targets) {
-  const builtTargets = sortBy(
-    targets.filter(
-      ({key, filePath}) =>
-        state.manifest[key] &&
-        state.sourceHashes[key] &&
-        fs.existsSync(path.join(rootDirectory, filePath)),
-    ),
-    ['key'],
+  const builtTargets = targets.filter(
+    ({key, filePath}) =>
+      state.manifest[key] &&
+      state.sourceHashes[key] &&
+      fs.existsSync(path.join(rootDirectory, filePath)),
   );
   const contentByPath = {
     [MANIFEST_PATH]: formatJsonEntries(builtTargets, state.manifest),

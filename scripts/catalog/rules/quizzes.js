@@ -1,0 +1,20 @@
+import {
+  MIN_QUIZ_ITEM_COUNT,
+  getQuizTypesForKind,
+  isItemEligible,
+} from '../../../src/domain/quizTypes';
+
+export function checkQuizEligibility({categories}) {
+  return categories.flatMap(({id, kind, items}) =>
+    getQuizTypesForKind(kind).flatMap(quizType => {
+      const eligibleCount = items.filter(item =>
+        isItemEligible({...item, kind}, quizType),
+      ).length;
+      return eligibleCount < MIN_QUIZ_ITEM_COUNT
+        ? [
+            `${id} items eligible for ${quizType}: expected at least ${MIN_QUIZ_ITEM_COUNT}, found ${eligibleCount}`,
+          ]
+        : [];
+    }),
+  );
+}
