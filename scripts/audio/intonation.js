@@ -1,6 +1,8 @@
 const QUESTION_WORD_PATTERN =
   /^(kyā|kahāṅ|kidhar|kab|kyoṅ|kaun(s[āīe])?|kais[āīe]|kitn[āīe]|kis(e|ne|se|k[āīeo]|meṅ|lie)?|kin(se|k[āīeo])?)$/;
 
+const QUESTION_TAGS = new Set(['nā', 'na']);
+
 // After an initial kyā, these words make it "what", as in "kyā huā?".
 const WHAT_COLLOCATES = new Set(['huā', 'hai', 'hāl', 'bāt', 'chal', 'kar']);
 
@@ -26,5 +28,8 @@ function isQuestionWord({roman}) {
 
 /** Decides whether a question, given as `{roman, gloss, punctuation}` words, ends on a rising pitch. */
 export function isYesNoQuestion(words) {
-  return words.some(isYesNoMarker) || !words.some(isQuestionWord);
+  const hasQuestionTag = QUESTION_TAGS.has(words.at(-1).roman);
+  return (
+    hasQuestionTag || words.some(isYesNoMarker) || !words.some(isQuestionWord)
+  );
 }
