@@ -6,7 +6,7 @@ export {filterItems} from './listFilter';
 export {createSearchIndex} from './searchIndex';
 
 const MAX_RESULT_COUNT = 50;
-// Both are small next to the differences in match quality.
+// Among matches of equal quality, the text with the fewest words ranks first.
 const BREVITY_WEIGHT = 0.09;
 const SHORTEST_TEXT_BONUS = 0.095;
 // An item's minimum coverage, as a fraction of the query's and the best item's.

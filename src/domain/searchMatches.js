@@ -2,10 +2,11 @@
 // and a `quality` between 0 and 1.
 import {range} from 'es-toolkit';
 import {getQueryKeys} from './searchIndex';
-import {joinWords, removeVowels} from './spelling';
+import {joinWords, removeDiacritics, removeVowels} from './spelling';
 
+const IDENTICAL_WORD_QUALITY = 1;
 const QUALITY_BY_TREE = {
-  literal: 1,
+  literal: 0.99,
   devanagari: 0.9,
   english: 0.9,
   roman: 0.9,
@@ -15,11 +16,11 @@ const TREE_NAMES = Object.keys(QUALITY_BY_TREE);
 const TYPO_TREE_NAMES = ['literal', 'looseRoman'];
 const PREFIX_FACTOR = 0.65;
 const TYPO_QUALITY = 0.5;
-// A shorter normalized key is a prefix of too many unrelated words.
-const MIN_PREFIX_KEY_LENGTH = 3;
-const MIN_SPLIT_INDEX = 2;
+const MIN_NORMALIZED_KEY_LENGTH = 3;
 const LETTERS_PER_TYPO = 4;
 const MAX_EDIT_DISTANCE = 2;
+// Vowels are misspelled most, so an edit that keeps the consonants costs less.
+const VOWEL_EDIT_COST = 0.5;
 
 const createMatches = (terms, quality) =>
   terms.map(({word, texts}) => ({word, texts, quality}));
@@ -29,43 +30,61 @@ const findWholeMatches = (trees, keys) =>
     createMatches(trees[name].get(keys[name]) ?? [], QUALITY_BY_TREE[name]),
   );
 
-const findPrefixMatches = (trees, keys) => {
-  const matches = [];
-  for (const name of TREE_NAMES) {
-    if (name === 'literal' || keys[name].length >= MIN_PREFIX_KEY_LENGTH) {
-      const quality = QUALITY_BY_TREE[name] * PREFIX_FACTOR;
-      for (const terms of trees[name].atPrefix(keys[name]).values()) {
-        matches.push(...createMatches(terms, quality));
-      }
-    }
-  }
-  return matches;
-};
+// A short normalized key is a prefix of, or one edit from, too many words.
+const omitShortKeys = (treeNames, keys) =>
+  treeNames.filter(
+    name =>
+      name === 'literal' || keys[name].length >= MIN_NORMALIZED_KEY_LENGTH,
+  );
+
+const findPrefixMatches = (trees, keys) =>
+  omitShortKeys(TREE_NAMES, keys).flatMap(name =>
+    createMatches(
+      [...trees[name].atPrefix(keys[name]).values()].flat(),
+      QUALITY_BY_TREE[name] * PREFIX_FACTOR,
+    ),
+  );
 
 const findWordMatches = (trees, word, allowsPrefix) => {
   const keys = getQueryKeys(word);
-  const matches = findWholeMatches(trees, keys);
+  // Diacritics, when typed, decide between words with one literal key: kām, kam.
+  const matches = findWholeMatches(trees, keys).map(match =>
+    match.word === word ? {...match, quality: IDENTICAL_WORD_QUALITY} : match,
+  );
   return allowsPrefix
     ? matches.concat(findPrefixMatches(trees, keys))
     : matches;
 };
 
-/** Matches the texts in which `firstWord` directly precedes `secondWord`. */
-const findPairMatches = (trees, firstWord, secondWord, allowsPrefix) =>
-  findWordMatches(trees, firstWord, false).flatMap(match => {
-    const nextWords = new Set(
-      findWordMatches(trees, secondWord, allowsPrefix).map(({word}) => word),
-    );
-    const texts = match.texts.filter(({words}) =>
-      nextWords.has(words[words.indexOf(match.word) + 1]),
-    );
-    return texts.length > 0 ? [{...match, texts}] : [];
-  });
+/**
+ * Matches the texts in which `firstWord` is followed by `remainder`: one word
+ * in any spelling, or several words run together.
+ */
+const findSequenceMatches = (trees, firstWord, remainder, allowsPrefix) => {
+  const firstMatches = findWordMatches(trees, firstWord, false);
+  if (firstMatches.length === 0) {
+    return [];
+  }
+  const secondWords = new Set(
+    findWordMatches(trees, remainder, allowsPrefix).map(({word}) => word),
+  );
+  const matchesRemainder = nextWords =>
+    secondWords.has(nextWords[0]) ||
+    removeDiacritics(nextWords.join('')).startsWith(remainder);
+  return firstMatches
+    .map(match => ({
+      ...match,
+      texts: match.texts.filter(({words}) =>
+        matchesRemainder(words.slice(words.indexOf(match.word) + 1)),
+      ),
+    }))
+    .filter(match => match.texts.length > 0);
+};
 
-/** Matches `word` as two words that were typed without a space: thankyou. */
+/** Matches `word` as several words typed without spaces: thankyou. */
 const findSplitMatches = (trees, word, allowsPrefix) =>
-  range(MIN_SPLIT_INDEX, word.length).flatMap(index =>
-    findPairMatches(
+  range(1, word.length).flatMap(index =>
+    findSequenceMatches(
       trees,
       word.slice(0, index),
       word.slice(index),
@@ -73,21 +92,25 @@ const findSplitMatches = (trees, word, allowsPrefix) =>
     ),
   );
 
-const findTypoCandidates = (tree, key) =>
-  Array.from(
-    tree.fuzzyGet(key, MAX_EDIT_DISTANCE),
-    ([candidateKey, [terms, distance]]) => {
-      // Vowels are misspelled most, so edits that keep the consonants cost less.
-      const hasSameConsonants =
-        removeVowels(candidateKey) === removeVowels(key);
-      return {terms, cost: hasSameConsonants ? distance / 2 : distance};
-    },
-  ).filter(({cost}) => cost <= key.length / LETTERS_PER_TYPO);
+const findTypoCandidates = (tree, key) => {
+  const maxCost = key.length / LETTERS_PER_TYPO;
+  const maxDistance = Math.min(
+    MAX_EDIT_DISTANCE,
+    Math.floor(maxCost / VOWEL_EDIT_COST),
+  );
+  const consonants = removeVowels(key);
+  return [...tree.fuzzyGet(key, maxDistance)]
+    .map(([candidateKey, [terms, distance]]) => {
+      const isVowelEdit = removeVowels(candidateKey) === consonants;
+      return {terms, cost: isVowelEdit ? distance * VOWEL_EDIT_COST : distance};
+    })
+    .filter(({cost}) => cost <= maxCost);
+};
 
 /** Matches the catalog words at the lowest edit cost from `word`. */
 const findTypoMatches = (trees, word) => {
   const keys = getQueryKeys(word);
-  const candidates = TYPO_TREE_NAMES.flatMap(name =>
+  const candidates = omitShortKeys(TYPO_TREE_NAMES, keys).flatMap(name =>
     findTypoCandidates(trees[name], keys[name]),
   );
   const lowestCost = Math.min(...candidates.map(({cost}) => cost));

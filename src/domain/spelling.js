@@ -19,7 +19,7 @@ const ROMAN_RULES = [
   [/ee/g, 'ii'],
   [/oo/g, 'uu'],
   // Two spellings of one consonant: accha, camra, waqt, rixa, phir, zara.
-  [/c+h/g, 'ch'],
+  [/(?:c+h)+/g, 'ch'],
   [/c(?!h)|q/g, 'k'],
   [/x/g, 'ks'],
   [/w/g, 'v'],
