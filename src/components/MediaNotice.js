@@ -1,0 +1,51 @@
+import {useAppStore, useControllers} from '../hooks/appContext';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {
+  isErrorStatus,
+  selectAudioStatus,
+  selectMediaStatus,
+} from '../store/mediaSlice';
+import Banner from './Banner';
+
+export const MEDIA_ERROR_MESSAGES = {
+  offline: 'Audio needs a connection the first time.',
+  failed: 'Audio needs a connection the first time.',
+  diskFull: 'Your phone is out of space. Free some up to download audio.',
+};
+
+const IMAGE_ERROR_MESSAGE = 'Pictures need a connection the first time.';
+
+const selectMessage = (state, audioKeys, imageKeys) => {
+  const audioError = audioKeys
+    .map(key => selectAudioStatus(state, key))
+    .find(isErrorStatus);
+  const imageError = imageKeys
+    .map(key => selectMediaStatus(state, key))
+    .find(isErrorStatus);
+  if (audioError || imageError === 'diskFull') {
+    return MEDIA_ERROR_MESSAGES[audioError ?? imageError];
+  }
+  return imageError && IMAGE_ERROR_MESSAGE;
+};
+
+/** Explains why any of the given media is unavailable, and offers Retry. */
+const MediaNotice = ({audioKeys, imageKeys = []}) => {
+  const {downloads} = useControllers();
+  const message = useAppStore(state =>
+    selectMessage(state, audioKeys, imageKeys),
+  );
+  useAnnouncement(message);
+
+  const handleRetry = () =>
+    downloads.requestMedia([...audioKeys, ...imageKeys]);
+
+  return message ? (
+    <Banner
+      icon="cloud-offline-outline"
+      message={message}
+      action={{label: 'Retry', onPress: handleRetry}}
+    />
+  ) : null;
+};
+
+export default MediaNotice;

@@ -1,0 +1,57 @@
+import {StyleSheet} from 'react-native';
+import {radii} from '../../theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Row from '../Row';
+import Surface from '../Surface';
+import Touchable from '../Touchable';
+
+/** The titled box around a waveform, which is a button when it has `onPress`. */
+const Track = ({
+  icon,
+  title,
+  detail,
+  detailColor = 'textSecondary',
+  children,
+  ...containerProps
+}) => {
+  const Container = containerProps.onPress ? Touchable : Surface;
+
+  return (
+    <Container color="surfaceVariant" style={styles.track} {...containerProps}>
+      <Row gap={0} style={styles.header}>
+        <Row gap={3} style={styles.title}>
+          {icon && <Icon name={icon} size={12} color="danger" />}
+          <AppText isCompact variant="captionBold" style={styles.title}>
+            {title}
+          </AppText>
+        </Row>
+        {detail && (
+          <AppText
+            isCompact
+            variant="caption"
+            color={detailColor}
+            style={styles.detail}>
+            {detail}
+          </AppText>
+        )}
+      </Row>
+      {children}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: 4,
+    padding: 10,
+    borderRadius: radii.button,
+  },
+  header: {flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4},
+  title: {flexShrink: 1},
+  detail: {fontSize: 12},
+});
+
+export default Track;

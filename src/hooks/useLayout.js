@@ -1,0 +1,10 @@
+import {useWindowDimensions} from 'react-native';
+
+/**
+ * `isNarrow`: at the learner's text size, two columns of text do not fit.
+ * `isShort`: decorative artwork must shrink to keep the controls in view.
+ */
+export const useLayout = () => {
+  const {width, height, fontScale} = useWindowDimensions();
+  return {isNarrow: width / fontScale < 290, isShort: height / fontScale < 700};
+};
