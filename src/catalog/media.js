@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import bundledMedia from './bundledMedia';
 import mediaManifest from './data/mediaManifest.json';
 
@@ -11,5 +12,6 @@ export const getBundledSource = mediaKey => bundledMedia[mediaKey];
 export const getMediaFileName = mediaKey =>
   `${mediaKey}.${'durationMs' in getMediaInfo(mediaKey) ? 'mp3' : 'webp'}`;
 
-export const getPremiumMediaKeys = () =>
-  Object.keys(mediaManifest).filter(mediaKey => !isMediaBundled(mediaKey));
+export const getPremiumMediaKeys = once(() =>
+  Object.keys(mediaManifest).filter(mediaKey => !isMediaBundled(mediaKey)),
+);

@@ -52,14 +52,14 @@ export const createEntitlement = (subscription, now) => {
   };
 };
 
-/**
- * The single access rule. The first argument is an item or a route's params;
- * a free learner has access when nothing that it names is premium.
- */
-export const canAccess = ({categoryId, itemId, quizType}, isPremium) => {
-  const category = getCategory(getItem(itemId)?.categoryId ?? categoryId);
-  const requiresPremium =
-    category?.tier === 'premium' ||
-    (quizType !== undefined && getQuizTier(quizType) === 'premium');
-  return isPremium || !requiresPremium;
-};
+/** Returns the category of an item or a route's params, or undefined if it names none. */
+export const getTargetCategory = ({categoryId, itemId}) =>
+  getCategory(getItem(itemId)?.categoryId ?? categoryId);
+
+const requiresPremium = target =>
+  getTargetCategory(target)?.tier === 'premium' ||
+  (target.quizType !== undefined && getQuizTier(target.quizType) === 'premium');
+
+/** The single access rule. `target` is an item or a route's params. */
+export const canAccess = (target, isPremium) =>
+  isPremium || !requiresPremium(target);

@@ -12,14 +12,30 @@ export const QuizType = {
 export const MIN_QUIZ_ITEM_COUNT = 4;
 
 const QUIZ_RULES = {
-  [QuizType.LISTEN_PICK_MEANING]: {tier: 'free', kinds: ['phrase', 'word']},
-  [QuizType.MEANING_TO_HINDI]: {tier: 'free', kinds: ['phrase', 'word']},
-  [QuizType.PICTURE_MATCH]: {tier: 'premium', kinds: ['word']},
-  [QuizType.WORD_BUILDER]: {tier: 'premium', kinds: ['word']},
-  [QuizType.PHRASE_BUILDER]: {tier: 'premium', kinds: ['phrase']},
+  [QuizType.LISTEN_PICK_MEANING]: {
+    tier: 'free',
+    kinds: ['phrase', 'word'],
+    medium: 'audio',
+  },
+  [QuizType.MEANING_TO_HINDI]: {
+    tier: 'free',
+    kinds: ['phrase', 'word'],
+    medium: 'text',
+  },
+  [QuizType.PICTURE_MATCH]: {tier: 'premium', kinds: ['word'], medium: 'image'},
+  [QuizType.WORD_BUILDER]: {tier: 'premium', kinds: ['word'], medium: 'text'},
+  // Hindi word order is flexible, so only the clip defines the correct order.
+  [QuizType.PHRASE_BUILDER]: {
+    tier: 'premium',
+    kinds: ['phrase'],
+    medium: 'audio',
+  },
 };
 
 export const getQuizTier = quizType => QUIZ_RULES[quizType].tier;
+
+/** Returns what a question cannot be answered without: 'audio', 'image' or only 'text'. */
+export const getRequiredMedium = quizType => QUIZ_RULES[quizType].medium;
 
 export const getQuizTypesForKind = kind =>
   Object.values(QuizType).filter(quizType =>
@@ -33,5 +49,6 @@ export const isItemEligible = (item, quizType) => {
   if (quizType === QuizType.PHRASE_BUILDER) {
     return new Set(splitWords(item.hindi)).size >= 2;
   }
-  return true;
+  // Several pictures of a topic fit a general term such as "Fruit".
+  return quizType !== QuizType.PICTURE_MATCH || !item.isGeneralTerm;
 };
