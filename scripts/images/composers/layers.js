@@ -33,9 +33,8 @@ function composeLayer(layer) {
   if (!type) {
     throw new Error(`No composer for layer ${JSON.stringify(layer)}`);
   }
-  const {opacity = 1, outline = false} = layer;
   const markup = transformMarkup(COMPOSERS[type](layer), layer);
-  return `<g opacity="${opacity}" class="${outline ? 'outline' : ''}">${markup}</g>`;
+  return layer.outline ? `<g class="outline">${markup}</g>` : markup;
 }
 
 /** Returns the SVG markup of `layers`, which are ordered back to front. */
