@@ -1,0 +1,115 @@
+import {throttle, uniq} from 'es-toolkit';
+import {getPremiumMediaKeys} from '../catalog/media';
+import {selectIsPremium} from '../store/entitlementSlice';
+import {selectIsMediaReady} from '../store/mediaSlice';
+import {createCacheEntry} from './mediaFiles';
+
+const BULK_PRIORITY = 0;
+
+// A store update copies the whole cache, so bulk results are applied in batches.
+const BULK_UPDATE_INTERVAL_MS = 200;
+
+export const createDownloadController = ({queue, store}) => {
+  let lastPriority = BULK_PRIORITY;
+  let bulkRunId = 0;
+  let completedBulkKeys = [];
+
+  const isMissing = mediaKey => !selectIsMediaReady(store.getState(), mediaKey);
+
+  const commitBulkResults = () => {
+    if (completedBulkKeys.length > 0) {
+      store.getState().addCacheEntries(completedBulkKeys.map(createCacheEntry));
+      completedBulkKeys = [];
+    }
+  };
+
+  const scheduleBulkCommit = throttle(
+    commitBulkResults,
+    BULK_UPDATE_INTERVAL_MS,
+  );
+
+  const downloadVisibleFile = async (mediaKey, priority) => {
+    const result = await queue.enqueueDownload(mediaKey, priority);
+    if (result === 'cancelled' || !isMissing(mediaKey)) {
+      return;
+    }
+    if (result === 'ready') {
+      store.getState().addCacheEntries([createCacheEntry(mediaKey)]);
+    } else {
+      store.getState().setDownloadError(mediaKey, result);
+    }
+  };
+
+  /** Downloads the missing `mediaKeys` in order, ahead of every earlier request. */
+  const requestMedia = async mediaKeys => {
+    const missingKeys = uniq(mediaKeys).filter(isMissing);
+    if (missingKeys.length === 0 || !selectIsPremium(store.getState())) {
+      return;
+    }
+    const priority = ++lastPriority;
+    store.getState().clearDownloadErrors(missingKeys);
+    await Promise.all(
+      missingKeys.map(mediaKey => downloadVisibleFile(mediaKey, priority)),
+    );
+  };
+
+  const downloadBulkFile = async mediaKey => {
+    const result = await queue.enqueueDownload(mediaKey, BULK_PRIORITY);
+    if (result === 'ready') {
+      completedBulkKeys.push(mediaKey);
+      scheduleBulkCommit();
+    }
+    return result;
+  };
+
+  const setBulkState = (isBulkDownloadRequested, error = null) => {
+    commitBulkResults();
+    store.getState().setBulkDownloadError(error);
+    store.getState().updateSettings({isBulkDownloadRequested});
+  };
+
+  const startBulkDownload = async () => {
+    if (!selectIsPremium(store.getState())) {
+      return;
+    }
+    const runId = ++bulkRunId;
+    setBulkState(true);
+    const results = await Promise.all(
+      getPremiumMediaKeys().filter(isMissing).map(downloadBulkFile),
+    );
+    if (runId === bulkRunId) {
+      const error = results.findLast(result => result !== 'ready');
+      setBulkState(error !== undefined, error);
+    }
+  };
+
+  const cancelBulkDownload = () => {
+    bulkRunId += 1;
+    queue.cancelDownloads(BULK_PRIORITY);
+    setBulkState(false);
+  };
+
+  /** Stops all transfers. A requested bulk download continues at the next resumeDownloads. */
+  const suspendDownloads = () => {
+    bulkRunId += 1;
+    queue.cancelDownloads();
+    scheduleBulkCommit.cancel();
+    commitBulkResults();
+  };
+
+  const resumeDownloads = () => {
+    const {downloadErrors, settings} = store.getState();
+    return Promise.all([
+      requestMedia(Object.keys(downloadErrors)),
+      settings.isBulkDownloadRequested && startBulkDownload(),
+    ]);
+  };
+
+  return {
+    requestMedia,
+    startBulkDownload,
+    cancelBulkDownload,
+    suspendDownloads,
+    resumeDownloads,
+  };
+};

@@ -1,0 +1,105 @@
+import PQueue from 'p-queue';
+import {downloadMediaFile} from './mediaFiles';
+
+const DEFAULT_CONCURRENCY = 4;
+
+/**
+ * The app's one download queue, with at most one job per media key. A job's
+ * result is 'ready', 'failed', 'diskFull' or 'cancelled'.
+ */
+export const createDownloadQueue = ({
+  files,
+  mediaBaseUrl,
+  getIsOnline,
+  concurrency = DEFAULT_CONCURRENCY,
+}) => {
+  const queue = new PQueue({concurrency});
+  const jobsByKey = new Map();
+  let lastJobId = 0;
+  let successCount = 0;
+
+  const isPending = job => jobsByKey.get(job.mediaKey) === job;
+
+  const finishJob = (job, result) => {
+    if (isPending(job)) {
+      jobsByKey.delete(job.mediaKey);
+      job.resolve(result);
+    }
+  };
+
+  const failQueuedJobs = result =>
+    [...jobsByKey.values()]
+      .filter(job => !job.abortController)
+      .forEach(job => finishJob(job, result));
+
+  const runJob = async job => {
+    if (!isPending(job)) {
+      return;
+    }
+    job.abortController = new AbortController();
+    const {mediaKey, abortController} = job;
+    const initialSuccessCount = successCount;
+    const status = await downloadMediaFile({
+      files,
+      mediaBaseUrl,
+      mediaKey,
+      abortController,
+    });
+    const result = status === 'timeout' ? 'failed' : status;
+    const isHostStalled =
+      status === 'timeout' && successCount === initialSuccessCount;
+    if (status === 'ready') {
+      successCount += 1;
+    } else if (
+      isPending(job) &&
+      (status === 'diskFull' || isHostStalled || !getIsOnline())
+    ) {
+      // These causes are not specific to one file, so the other jobs would fail too.
+      failQueuedJobs(result);
+    }
+    finishJob(job, result);
+  };
+
+  const addJob = (mediaKey, priority) => {
+    const job = {
+      id: String(++lastJobId),
+      mediaKey,
+      priority,
+      abortController: null,
+    };
+    job.result = new Promise(resolve => {
+      job.resolve = resolve;
+    });
+    jobsByKey.set(mediaKey, job);
+    queue.add(() => runJob(job), {id: job.id, priority});
+    return job;
+  };
+
+  /** Queues `mediaKey`, or raises the `priority` of its job. Resolves to the job's result. */
+  const enqueueDownload = (mediaKey, priority) => {
+    const job = jobsByKey.get(mediaKey) ?? addJob(mediaKey, priority);
+    if (priority > job.priority) {
+      job.priority = priority;
+      if (!job.abortController) {
+        queue.setPriority(job.id, priority);
+      }
+    }
+    return job.result;
+  };
+
+  /** Cancels every job whose priority is at most `maxPriority`. */
+  const cancelDownloads = (maxPriority = Infinity) => {
+    for (const job of jobsByKey.values()) {
+      if (job.priority <= maxPriority) {
+        job.abortController?.abort();
+        finishJob(job, 'cancelled');
+      }
+    }
+  };
+
+  return {
+    enqueueDownload,
+    cancelDownloads,
+    waitUntilIdle: () => queue.onIdle(),
+  };
+};
