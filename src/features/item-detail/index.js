@@ -1,0 +1,1 @@
+export {default as ItemDetailScreen} from './ItemDetailScreen';
