@@ -1,0 +1,51 @@
+import ConfirmationSheet from '../../components/ConfirmationSheet';
+import {formatFileSize} from '../../domain/format';
+import {useAppStore, useControllers} from '../../hooks/appContext';
+import {useDownloadSize} from '../../hooks/useDownloadSize';
+
+const OfferContent = ({onClose}) => {
+  const {downloads} = useControllers();
+  const showToast = useAppStore(state => state.showToast);
+  const {cachedBytes, totalBytes} = useDownloadSize();
+
+  const handleDownload = () => {
+    downloads.startBulkDownload();
+    showToast('Downloading. You can follow it in Settings.');
+    onClose();
+  };
+
+  const offerProps =
+    cachedBytes < totalBytes
+      ? {
+          message: `Everything is unlocked. Save all audio and pictures (${formatFileSize(totalBytes - cachedBytes)}) to learn without a connection.`,
+          confirmLabel: 'Download everything',
+          cancelLabel: 'Not now',
+          onConfirm: handleDownload,
+        }
+      : {
+          message: 'Everything is unlocked, and already on this phone.',
+          confirmLabel: 'Continue',
+          onConfirm: onClose,
+        };
+
+  return (
+    <ConfirmationSheet
+      illustration="party_popper"
+      tint="greenTint"
+      title="Welcome to Premium"
+      onCancel={onClose}
+      {...offerProps}
+    />
+  );
+};
+
+/** The success state of a purchase, shown over the screen that it unlocked. */
+const DownloadOfferSheet = () => {
+  const isVisible = useAppStore(state => state.isDownloadOfferVisible);
+  const setIsVisible = useAppStore(state => state.setIsDownloadOfferVisible);
+  return isVisible ? (
+    <OfferContent onClose={() => setIsVisible(false)} />
+  ) : null;
+};
+
+export default DownloadOfferSheet;

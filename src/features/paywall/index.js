@@ -1,0 +1,2 @@
+export {default as DownloadOfferSheet} from './DownloadOfferSheet';
+export {default as PaywallScreen} from './PaywallScreen';
