@@ -1,0 +1,2 @@
+export {default as PracticeScreen} from './PracticeScreen';
+export {default as QuizScreen} from './QuizScreen';

@@ -1,0 +1,50 @@
+import {canAccess} from '../../domain/access';
+import {getItemSet} from '../../domain/itemSets';
+import {createQuestions} from '../../domain/quiz';
+import {getRequiredMedium, MIN_QUIZ_ITEM_COUNT} from '../../domain/quizTypes';
+import {getSpeakerForm} from '../../domain/spokenForm';
+import {selectIsPremium} from '../../store/entitlementSlice';
+import {
+  isErrorStatus,
+  selectAudioStatus,
+  selectMediaStatus,
+} from '../../store/mediaSlice';
+
+const selectItemMediaStatus = (state, item, quizType) => {
+  switch (getRequiredMedium(quizType)) {
+    case 'audio':
+      return selectAudioStatus(
+        state,
+        getSpeakerForm(item, state.settings.speakerGender).audioKey,
+      );
+    case 'image':
+      return selectMediaStatus(state, item.imageKey);
+    default:
+      return 'ready';
+  }
+};
+
+/** Returns 'ready' when enough `items` have their media, or else the status that prevents it. */
+export const selectQuizMediaStatus = (state, items, quizType) => {
+  const statuses = items.map(item =>
+    selectItemMediaStatus(state, item, quizType),
+  );
+  const readyCount = statuses.filter(status => status === 'ready').length;
+  return readyCount >= MIN_QUIZ_ITEM_COUNT
+    ? 'ready'
+    : (statuses.find(isErrorStatus) ?? 'downloading');
+};
+
+export const createQuestionsFromState = (state, {categoryId, quizType}) => {
+  const isPremium = selectIsPremium(state);
+  return createQuestions({
+    items: getItemSet(categoryId, state.favorites).filter(item =>
+      canAccess(item, isPremium),
+    ),
+    quizType,
+    speakerGender: state.settings.speakerGender,
+    hasRequiredMedia: item =>
+      selectItemMediaStatus(state, item, quizType) === 'ready',
+    random: Math.random,
+  });
+};

@@ -1,0 +1,32 @@
+import {MEDIA_ERROR_MESSAGES} from '../../components/MediaNotice';
+import {formatCount} from '../../domain/format';
+import {isItemEligible, MIN_QUIZ_ITEM_COUNT} from '../../domain/quizTypes';
+import {useAppStore} from '../../hooks/appContext';
+import {useAccessibleItems, useIsLocked} from '../../hooks/useAccess';
+import {useItemSet} from '../../hooks/useItemSet';
+import {selectQuizMediaStatus} from './quizSelectors';
+import {QUIZ_TYPE_INFO} from './quizTypeInfo';
+
+const MEDIA_REASONS = {
+  ...MEDIA_ERROR_MESSAGES,
+  downloading: 'Downloading…',
+  ready: null,
+};
+
+/** `disabledReason` says why an unlocked quiz cannot start, and is null when it can. */
+export const useQuizAvailability = ({categoryId, quizType}) => {
+  const isLocked = useIsLocked({categoryId, quizType});
+  const items = useAccessibleItems(useItemSet(categoryId)).filter(item =>
+    isItemEligible(item, quizType),
+  );
+  const mediaStatus = useAppStore(state =>
+    selectQuizMediaStatus(state, items, quizType),
+  );
+  const missingCount = MIN_QUIZ_ITEM_COUNT - items.length;
+  const reason =
+    missingCount > 0
+      ? `Save ${formatCount(missingCount, `more ${QUIZ_TYPE_INFO[quizType].itemNoun}`)}`
+      : MEDIA_REASONS[mediaStatus];
+
+  return {isLocked, disabledReason: isLocked ? null : reason};
+};
