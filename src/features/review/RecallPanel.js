@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import {RecordControl, RecordingTrack} from '../../components/audio-panel';
+import BottomPanel from '../../components/BottomPanel';
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+
+const RecallPanel = ({item, hasRecording, onReveal}) => (
+  <BottomPanel>
+    <Row gap={4}>
+      <View style={styles.track}>
+        <RecordingTrack itemId={item.id} isRecordingHidden={!hasRecording} />
+      </View>
+      <RecordControl item={item} />
+    </Row>
+    <Button label="Show answer" onPress={onReveal} />
+  </BottomPanel>
+);
+
+const styles = StyleSheet.create({
+  track: {flex: 2.6, minHeight: 80, flexDirection: 'row'},
+});
+
+export default RecallPanel;
