@@ -1,0 +1,54 @@
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {getItem} from '../../catalog';
+import AppText from '../../components/AppText';
+import HindiText from '../../components/HindiText';
+import MediaNotice from '../../components/MediaNotice';
+import PlayButton from '../../components/PlayButton';
+import RomanText from '../../components/RomanText';
+import Screen from '../../components/Screen';
+import ScreenBody from '../../components/ScreenBody';
+import ScreenFooter from '../../components/ScreenFooter';
+import ScreenHeader from '../../components/ScreenHeader';
+import {getSpokenForm} from '../../domain/spokenForm';
+import {useWakeLock} from '../../hooks/useWakeLock';
+import {spacing} from '../../theme';
+import {computeFontSize} from './computeFontSize';
+
+const FullScreenCardScreen = ({route}) => {
+  const item = getItem(route.params.itemId);
+  const form = getSpokenForm(item, route.params.isFeminine);
+  const {width, height} = useWindowDimensions();
+  const fontSize = computeFontSize(form.hindi, {
+    width: width - 2 * spacing.screen,
+    height: height / 2,
+  });
+  useWakeLock();
+
+  return (
+    <Screen>
+      <ScreenHeader isModal />
+      <ScreenBody style={styles.body}>
+        <HindiText isCentered allowFontScaling={false} size={fontSize}>
+          {form.hindi}
+        </HindiText>
+        <RomanText isCentered variant="body">
+          {form.roman}
+        </RomanText>
+        <AppText isCentered variant="body" color="textSecondary">
+          {item.english}
+        </AppText>
+        <MediaNotice audioKeys={[form.audioKey]} />
+      </ScreenBody>
+      <ScreenFooter style={styles.footer}>
+        <PlayButton form={form} label="Play" size={80} color="surface" />
+      </ScreenFooter>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {justifyContent: 'center', gap: 4},
+  footer: {alignItems: 'center'},
+});
+
+export default FullScreenCardScreen;
