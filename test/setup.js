@@ -7,3 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-constants', () => ({
+  expoConfig: {version: require('../package.json').version},
+}));

@@ -1,0 +1,66 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {escapeRegExp} from 'es-toolkit';
+import App from '../App';
+import {DOUBLE_TAP_INTERVAL_MS} from '../src/components/TapGuard';
+import {getStorageKey} from '../src/store/storageFormat';
+import {createTestServices} from './standIns';
+
+// Importing this module puts the test file on fake timers.
+beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 9, 10)}));
+
+export const advanceTime = durationMs =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Runs `action`, then lets the app settle for as long as a learner takes between taps. */
+export const performAction = async action => {
+  // The result is not awaited: a handler's promise may need the timers to advance.
+  await act(async () => {
+    action();
+  });
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+};
+
+export const renderApp = async services => {
+  render(<App services={services} />);
+  await performAction(() => {});
+  return services;
+};
+
+/** Renders the whole app with new stand-ins, and returns them. See createTestServices. */
+export const launchApp = options => renderApp(createTestServices(options));
+
+export const restartApp = services => {
+  screen.unmount();
+  return renderApp(services);
+};
+
+/** Matches an accessibility label that is `name`, or `name` followed by a comma and details. */
+const matchLabel = name =>
+  name instanceof RegExp ? name : new RegExp(`^${escapeRegExp(name)}(, |$)`);
+
+export const getControl = name =>
+  screen.queryByLabelText(name) ?? screen.getByLabelText(matchLabel(name));
+
+export const queryControl = name => screen.queryByLabelText(matchLabel(name));
+
+/** Presses each named control in turn. Throws if one is missing or disabled. */
+export const pressControls = async (...names) => {
+  for (const name of names) {
+    const control = getControl(name);
+    expect(control).toBeEnabled();
+    await performAction(() => fireEvent.press(control));
+  }
+};
+
+export const typeText = (label, text) =>
+  performAction(() => fireEvent.changeText(getControl(label), text));
+
+/** Records the open item for about `durationMs`. */
+export const recordVoice = async (durationMs = 2000) => {
+  await pressControls('Record');
+  await advanceTime(durationMs);
+  await pressControls('Stop');
+};
+
+export const readCollection = (services, name) =>
+  JSON.parse(services.storage.values.get(getStorageKey(name)) ?? '{}').data;
