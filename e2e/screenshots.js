@@ -1,0 +1,23 @@
+import {test} from '@playwright/test';
+import {applyTheme, openScene, SCENES, THEMES} from './scenes';
+
+const VIEWPORTS = [
+  {width: 320, height: 568},
+  {width: 390, height: 844},
+  {width: 430, height: 932},
+];
+
+for (const [name, scene] of Object.entries(SCENES)) {
+  for (const {width, height} of VIEWPORTS) {
+    test(`${name} at ${width}x${height}`, async ({page}) => {
+      await page.setViewportSize({width, height});
+      await openScene(page, scene);
+      for (const theme of THEMES) {
+        await applyTheme(page, theme);
+        await page.screenshot({
+          path: `screenshots/${width}x${height}/${name}-${theme}.png`,
+        });
+      }
+    });
+  }
+}

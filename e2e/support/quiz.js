@@ -1,0 +1,67 @@
+import {splitAksharas} from '../../src/domain/aksharas';
+import {QUESTION_COUNT} from '../../src/domain/quiz';
+import {splitWords} from '../../src/domain/words';
+import {getText, pressControls} from './app';
+import {getPlaybackLog} from './playback';
+
+const createTextFinder = field => async (page, items) => {
+  const lines = (await page.locator('body').innerText()).split('\n');
+  return items.find(item => lines.includes(item[field]));
+};
+
+// Needs trackPlayback and bundled clips, whose URLs contain their audio key.
+const findPlayedItem = async (page, items) => {
+  await pressControls(page, 'Play again');
+  const {startedUrls} = await getPlaybackLog(page);
+  return items.find(item => startedUrls.at(-1).includes(`${item.audioKey}.`));
+};
+
+// Each solver uses only what a learner sees or hears.
+const SOLVERS = {
+  'Listen & pick meaning': {findItem: findPlayedItem, optionField: 'english'},
+  'Meaning to Hindi': {
+    findItem: createTextFinder('english'),
+    optionField: 'hindi',
+  },
+  'Picture match': {
+    findItem: createTextFinder('hindi'),
+    optionField: 'english',
+  },
+  'Word builder': {
+    findItem: createTextFinder('english'),
+    splitTiles: splitAksharas,
+  },
+  'Phrase builder': {findItem: findPlayedItem, splitTiles: splitWords},
+};
+
+/** Answers the open question of the quiz `title`. Only a multiple-choice answer can be incorrect. */
+export const answerQuestion = async (
+  page,
+  {title, items, isCorrect = true},
+) => {
+  const {findItem, optionField, splitTiles} = SOLVERS[title];
+  await page.getByRole('progressbar').waitFor();
+  const item = await findItem(page, items);
+  if (splitTiles) {
+    await pressControls(
+      page,
+      ...splitTiles(item.hindi).map(text => `Add ${text}`),
+      'Check',
+    );
+    return;
+  }
+  const labelSelector = `[aria-label=${JSON.stringify(item[optionField])}]`;
+  await page
+    .getByTestId('quiz-option')
+    .and(page.locator(isCorrect ? labelSelector : `:not(${labelSelector})`))
+    .first()
+    .click();
+};
+
+export const finishQuiz = async (page, {missCount = 0, ...quiz}) => {
+  for (let index = 0; index < QUESTION_COUNT; index += 1) {
+    await getText(page, `${index + 1} / ${QUESTION_COUNT}`).waitFor();
+    await answerQuestion(page, {...quiz, isCorrect: index >= missCount});
+    await pressControls(page, 'Continue');
+  }
+};
