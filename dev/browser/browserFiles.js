@@ -61,16 +61,6 @@ export const createBrowserFiles = () => {
         : null;
     },
 
-    listFiles: async directory => {
-      const names = await listFileNames(directory);
-      const paths = names.map(name => `${directory}/${name}`);
-      const blobs = await keyval.getMany(paths, store);
-      return names.map((name, index) => ({
-        name,
-        bytes: blobs[index]?.size ?? 0,
-      }));
-    },
-
     importFile: async (sourceUri, path) => {
       try {
         const blob = await fetchBlob(sourceUri);

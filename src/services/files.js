@@ -45,14 +45,6 @@ export const files = {
     return exists ? {bytes: size, md5} : null;
   },
 
-  listFiles: async directory => {
-    const parent = resolveDirectory(directory);
-    const entries = parent.exists ? parent.list() : [];
-    return entries
-      .filter(entry => entry instanceof File)
-      .map(file => ({name: file.name, bytes: file.size}));
-  },
-
   // info() is one native call, whereas list() creates a native object per file.
   listFileNames: async directory =>
     resolveDirectory(directory).info().files ?? [],
