@@ -5,9 +5,9 @@ export const formatCount = (count, noun) =>
 
 export const formatMegabytes = bytes => (bytes / 1e6).toFixed(1);
 
-export const formatFileSize = bytes =>
-  bytes < 1e6
-    ? `${Math.ceil(bytes / 1000)} KB`
-    : `${formatMegabytes(bytes)} MB`;
+export const formatFileSize = bytes => {
+  const kilobytes = Math.ceil(bytes / 1000);
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${formatMegabytes(bytes)} MB`;
+};
 
 export const formatDate = date => dayjs(date).format('D MMMM YYYY');
