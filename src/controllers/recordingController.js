@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import {nanoid} from 'nanoid';
 import {computeMeterPeaks, computePeaks} from '../domain/peaks';
 
@@ -52,7 +53,8 @@ export const createRecordingController = ({
     store.getState().enrollItem(item);
     // Until the write succeeds, the stored metadata still refers to the previous file.
     if (await persistence.saveChanges()) {
-      await deletePreviousFiles(recording);
+      // The recording is saved either way, and the next one repeats the cleanup.
+      await deletePreviousFiles(recording).catch(noop);
     }
     return 'saved';
   };
