@@ -6,12 +6,22 @@ const QUERY_TIMEOUT = {milliseconds: 8000};
 
 const PURCHASE_REFUSAL_CODES = ['cancelled', 'pending'];
 
+/** Wraps `asyncFunction` so that a call made while one is pending shares its result. */
+const deduplicateCalls = asyncFunction => {
+  let pendingResult = null;
+  return (...args) => {
+    pendingResult ??= asyncFunction(...args).finally(() => {
+      pendingResult = null;
+    });
+    return pendingResult;
+  };
+};
+
 export const createEntitlementController = ({billing, store}) => {
   // Results are ordered by sequence number, so that a slow check cannot
   // overwrite a newer check or a purchase that finished after it started.
   let lastSequenceNumber = 0;
   let savedSequenceNumber = 0;
-  let activeTransaction = null;
 
   const saveSubscription = (subscription, sequenceNumber) => {
     if (sequenceNumber > savedSequenceNumber) {
@@ -32,10 +42,16 @@ export const createEntitlementController = ({billing, store}) => {
     }
   };
 
-  const completeTransaction = async requestSubscription => {
+  /** Resolves to 'success', 'noSubscription', 'cancelled', 'pending' or 'unavailable'. */
+  const runTransaction = async requestSubscription => {
+    const initialSequenceNumber = ++lastSequenceNumber;
     try {
       const subscription = await requestSubscription();
-      saveSubscription(subscription, ++lastSequenceNumber);
+      // An empty restore is ordered like a check, so it cannot revoke a later purchase.
+      saveSubscription(
+        subscription,
+        subscription ? ++lastSequenceNumber : initialSequenceNumber,
+      );
       return selectIsPremium(store.getState()) ? 'success' : 'noSubscription';
     } catch (error) {
       return PURCHASE_REFUSAL_CODES.includes(error.code)
@@ -44,24 +60,14 @@ export const createEntitlementController = ({billing, store}) => {
     }
   };
 
-  /**
-   * Resolves to 'success', 'noSubscription', 'cancelled', 'pending' or
-   * 'unavailable'. A call made during a transaction shares its result.
-   */
-  const runTransaction = requestSubscription => {
-    activeTransaction ??= completeTransaction(requestSubscription).finally(
-      () => {
-        activeTransaction = null;
-      },
-    );
-    return activeTransaction;
-  };
-
   return {
     checkEntitlement,
     getPlans: () => pTimeout(billing.getPlans(), QUERY_TIMEOUT),
-    purchasePlan: productId =>
+    purchasePlan: deduplicateCalls(productId =>
       runTransaction(() => billing.purchase(productId)),
-    restorePurchases: () => runTransaction(() => billing.restore()),
+    ),
+    restorePurchases: deduplicateCalls(() =>
+      runTransaction(() => billing.restore()),
+    ),
   };
 };
