@@ -10,7 +10,7 @@ const BULK_PRIORITY = 0;
 const BULK_UPDATE_INTERVAL_MS = 200;
 
 export const createDownloadController = ({queue, store}) => {
-  let lastPriority = BULK_PRIORITY;
+  let lastPriority = BULK_PRIORITY + 1;
   let bulkRunId = 0;
   let completedBulkKeys = [];
 
@@ -40,18 +40,24 @@ export const createDownloadController = ({queue, store}) => {
     }
   };
 
-  /** Downloads the missing `mediaKeys` in order, ahead of every earlier request. */
-  const requestMedia = async mediaKeys => {
+  const downloadMissingFiles = async (mediaKeys, priority) => {
     const missingKeys = uniq(mediaKeys).filter(isMissing);
     if (missingKeys.length === 0 || !selectIsPremium(store.getState())) {
       return;
     }
-    const priority = ++lastPriority;
     store.getState().clearDownloadErrors(missingKeys);
     await Promise.all(
       missingKeys.map(mediaKey => downloadVisibleFile(mediaKey, priority)),
     );
   };
+
+  /** Downloads the missing `mediaKeys` in order, ahead of every earlier request. */
+  const requestMedia = mediaKeys =>
+    downloadMissingFiles(mediaKeys, ++lastPriority);
+
+  /** Adds `mediaKey` to the end of the latest request, so that rows download in mount order. */
+  const appendMedia = mediaKey =>
+    downloadMissingFiles([mediaKey], lastPriority);
 
   const downloadBulkFile = async mediaKey => {
     const result = await queue.enqueueDownload(mediaKey, BULK_PRIORITY);
@@ -99,6 +105,8 @@ export const createDownloadController = ({queue, store}) => {
 
   const resumeDownloads = () => {
     const {downloadErrors, settings} = store.getState();
+    // A transfer that outlived a suspension or a lost connection may have a closed socket.
+    queue.allowRetry();
     return Promise.all([
       requestMedia(Object.keys(downloadErrors)),
       settings.isBulkDownloadRequested && startBulkDownload(),
@@ -107,6 +115,7 @@ export const createDownloadController = ({queue, store}) => {
 
   return {
     requestMedia,
+    appendMedia,
     startBulkDownload,
     cancelBulkDownload,
     suspendDownloads,

@@ -37,6 +37,7 @@ export const createDownloadQueue = ({
       return;
     }
     job.abortController = new AbortController();
+    job.canRetry = false;
     const {mediaKey, abortController} = job;
     const initialSuccessCount = successCount;
     const status = await downloadMediaFile({
@@ -45,6 +46,9 @@ export const createDownloadQueue = ({
       mediaKey,
       abortController,
     });
+    if (status !== 'ready' && job.canRetry) {
+      return runJob(job);
+    }
     const result = status === 'timeout' ? 'failed' : status;
     const isHostStalled =
       status === 'timeout' && successCount === initialSuccessCount;
@@ -66,6 +70,7 @@ export const createDownloadQueue = ({
       mediaKey,
       priority,
       abortController: null,
+      canRetry: false,
     };
     job.result = new Promise(resolve => {
       job.resolve = resolve;
@@ -97,8 +102,15 @@ export const createDownloadQueue = ({
     }
   };
 
+  /** Lets each transfer that is now running repeat once if it fails. */
+  const allowRetry = () =>
+    jobsByKey.forEach(job => {
+      job.canRetry = job.abortController !== null;
+    });
+
   return {
     enqueueDownload,
+    allowRetry,
     cancelDownloads,
     waitUntilIdle: () => queue.onIdle(),
   };

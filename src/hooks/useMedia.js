@@ -18,7 +18,7 @@ const useMediaDownload = mediaKey => {
 
   useEffect(() => {
     if (shouldDownload) {
-      downloads.requestMedia([mediaKey]);
+      downloads.appendMedia(mediaKey);
     }
   }, [downloads, mediaKey, shouldDownload]);
 };
