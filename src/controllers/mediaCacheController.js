@@ -52,7 +52,10 @@ export const createMediaCacheController = ({
     downloads.cancelBulkDownload();
     downloads.suspendDownloads();
     await queue.waitUntilIdle();
-    const {removeCacheEntries, showToast} = store.getState();
+    const {clearDownloadErrors, downloadErrors, removeCacheEntries, showToast} =
+      store.getState();
+    // Otherwise the next resumeDownloads would fetch the failed keys again.
+    clearDownloadErrors(Object.keys(downloadErrors));
     try {
       await files.deleteDirectory(MEDIA_DIRECTORY);
       removeCacheEntries(Object.keys(store.getState().mediaCache));
