@@ -23,6 +23,10 @@ const createPlatformProject = platform => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+  // jest-expo maps every clip to the same value, whereas this transformer keeps its path.
+  transform: {
+    '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
 });
 

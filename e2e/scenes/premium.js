@@ -1,5 +1,5 @@
 import {createPremiumEntitlement} from '../../test/fixtures/storedData';
-import {recordVoice} from '../support/app';
+import {getText, recordVoice} from '../support/app';
 import {
   createItemScene,
   failDownloads,
@@ -45,8 +45,8 @@ export const PREMIUM_SCENES = {
     steps: [
       'Travel',
       'Developer panel',
-      'Success',
-      'Close panel',
+      page => getText(page, 'Success').click(),
+      page => getText(page, 'Close panel').click(),
       reconnect,
       waitForText('This needs Premium'),
     ],

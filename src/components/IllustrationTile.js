@@ -6,7 +6,15 @@ import Surface from './Surface';
 const IllustrationTile = ({name, tint, size = 56}) => (
   <Surface
     color={tint}
-    style={[{width: size, height: size, borderRadius: size / 3}, styles.tile]}>
+    style={[
+      {
+        width: size,
+        height: size,
+        borderRadius: size / 3,
+        borderBottomLeftRadius: radii.tight,
+      },
+      styles.tile,
+    ]}>
     <Illustration name={name} size={Math.round(size * 0.68)} />
   </Surface>
 );
@@ -15,7 +23,6 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderBottomLeftRadius: radii.tight,
   },
 });
 

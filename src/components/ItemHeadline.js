@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../hooks/useLayout';
+import {textVariants} from '../theme';
 import AppText from './AppText';
 import HindiText from './HindiText';
 import RomanText from './RomanText';
@@ -9,19 +10,23 @@ const LONG_TEXT_LENGTH = 28;
 /** Hindi, romanization and optional English, large and centered. */
 const ItemHeadline = ({form, english}) => {
   const {isShort} = useLayout();
+  const sizes = isShort ? {regular: 28, long: 23} : {regular: 34, long: 28};
+  const lineStyle = isShort ? textVariants.body : styles.largeLine;
 
   return (
     <View style={styles.container}>
       <HindiText
         isCentered
-        size={isShort || form.hindi.length > LONG_TEXT_LENGTH ? 28 : 34}>
+        size={
+          form.hindi.length > LONG_TEXT_LENGTH ? sizes.long : sizes.regular
+        }>
         {form.hindi}
       </HindiText>
-      <RomanText isCentered style={styles.line}>
+      <RomanText isCentered style={lineStyle}>
         {form.roman}
       </RomanText>
       {english && (
-        <AppText isCentered style={styles.line}>
+        <AppText isCentered style={lineStyle}>
           {english}
         </AppText>
       )}
@@ -31,7 +36,7 @@ const ItemHeadline = ({form, english}) => {
 
 const styles = StyleSheet.create({
   container: {alignSelf: 'stretch', gap: 2},
-  line: {fontSize: 19, lineHeight: 27},
+  largeLine: {fontSize: 19, lineHeight: 27},
 });
 
 export default ItemHeadline;

@@ -72,7 +72,7 @@ const RowSeparator = () => <View style={styles.separator} />;
 
 const styles = StyleSheet.create({
   // Virtualization cannot measure a container gap, so rows use a separator.
-  content: {gap: 0},
+  content: {gap: 0, paddingTop: 0},
   separator: {height: spacing.gap},
   header: {gap: spacing.gap, paddingBottom: spacing.gap},
 });

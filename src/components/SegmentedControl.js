@@ -10,12 +10,12 @@ const SegmentedControl = ({
   options,
   value,
   onChange,
-  color = 'surfaceVariant',
+  isFullWidth = false,
 }) => (
   <Surface
     role="radiogroup"
     aria-label={label}
-    color={color}
+    color={isFullWidth ? 'surface' : 'surfaceVariant'}
     style={styles.track}>
     {options.map(option => {
       const isSelected = option.value === value;
@@ -28,11 +28,11 @@ const SegmentedControl = ({
           color={isSelected ? 'primary' : 'transparent'}
           hitSlop={{top: 5, bottom: 5}}
           onPress={() => onChange(option.value)}
-          style={styles.segment}>
+          style={[styles.segment, isFullWidth && styles.equalWidth]}>
           <AppText
             isCentered
             isCompact
-            variant="captionBold"
+            variant={isFullWidth ? 'calloutBold' : 'captionBold'}
             color={isSelected ? 'onPrimary' : 'textSecondary'}>
             {option.label}
           </AppText>
@@ -44,8 +44,8 @@ const SegmentedControl = ({
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', padding: 3, borderRadius: radii.button},
+  equalWidth: {flex: 1},
   segment: {
-    flexGrow: 1,
     minWidth: 48,
     minHeight: 38,
     justifyContent: 'center',

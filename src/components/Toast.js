@@ -3,9 +3,10 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppStore} from '../hooks/appContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {radii, spacing, useColors} from '../theme';
-import Banner from './Banner';
+import {MIN_TOUCH_SIZE, radii, spacing, useColors} from '../theme';
+import AppText from './AppText';
 import SlideIn from './SlideIn';
+import Touchable from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -43,18 +44,22 @@ const Toast = () => {
         !toast.action && styles.passThrough,
         {
           top: insets.top + HEADER_HEIGHT,
-          boxShadow: `0 6px 24px -6px ${colors.scrim}`,
+          backgroundColor: colors.text,
         },
       ]}>
-      <Banner
-        icon="information-circle"
-        iconColor="primary"
-        tint="blueTint"
-        message={toast.message}
-        action={
-          toast.action && {label: toast.action.label, onPress: handleAction}
-        }
-      />
+      <AppText color="background" style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.action && (
+        <Touchable
+          aria-label={toast.action.label}
+          onPress={handleAction}
+          style={styles.action}>
+          <AppText variant="calloutBold" color="background">
+            {toast.action.label}
+          </AppText>
+        </Touchable>
+      )}
     </SlideIn>
   );
 };
@@ -64,7 +69,16 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.screen,
     right: spacing.screen,
-    borderRadius: radii.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 16,
+    borderRadius: radii.button,
+  },
+  message: {flex: 1, paddingVertical: 13},
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingLeft: 16,
   },
   passThrough: {pointerEvents: 'none'},
 });

@@ -11,6 +11,8 @@ export const useCategorySummary = category => {
   return {
     learnedFraction: learnedCount / category.itemCount,
     summary:
-      learnedCount > 0 ? `${countLabel} · ${learnedCount} learned` : countLabel,
+      learnedCount > 0
+        ? `${countLabel} · ${learnedCount}\u00A0learned`
+        : countLabel,
   };
 };

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {radii} from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -19,7 +19,7 @@ const Track = ({
 
   return (
     <Container color="surfaceVariant" style={styles.track} {...containerProps}>
-      <Row gap={0} style={styles.header}>
+      <View style={styles.header}>
         <Row gap={3} style={styles.title}>
           {icon && <Icon name={icon} size={12} color="danger" />}
           <AppText isCompact variant="captionBold" style={styles.title}>
@@ -35,7 +35,7 @@ const Track = ({
             {detail}
           </AppText>
         )}
-      </Row>
+      </View>
       {children}
     </Container>
   );
@@ -49,7 +49,12 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radii.button,
   },
-  header: {flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
   title: {flexShrink: 1},
   detail: {fontSize: 12},
 });

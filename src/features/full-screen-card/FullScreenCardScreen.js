@@ -1,15 +1,16 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {getItem} from '../../catalog';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import HindiText from '../../components/HindiText';
 import MediaNotice from '../../components/MediaNotice';
-import PlayButton from '../../components/PlayButton';
 import RomanText from '../../components/RomanText';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import {getSpokenForm} from '../../domain/spokenForm';
+import {useGuideAudio} from '../../hooks/useGuideAudio';
 import {useWakeLock} from '../../hooks/useWakeLock';
 import {spacing} from '../../theme';
 import {computeFontSize} from './computeFontSize';
@@ -22,6 +23,7 @@ const FullScreenCardScreen = ({route}) => {
     width: width - 2 * spacing.screen,
     height: height / 2,
   });
+  const {status, isPlaying, isDisabled, playAudio} = useGuideAudio(form);
   useWakeLock();
 
   return (
@@ -39,8 +41,14 @@ const FullScreenCardScreen = ({route}) => {
         </AppText>
         <MediaNotice audioKeys={[form.audioKey]} />
       </ScreenBody>
-      <ScreenFooter style={styles.footer}>
-        <PlayButton form={form} label="Play" size={80} color="surface" />
+      <ScreenFooter>
+        <Button
+          label="Play"
+          icon={isPlaying ? 'volume-high' : 'play'}
+          disabled={isDisabled}
+          isBusy={status === 'downloading'}
+          onPress={playAudio}
+        />
       </ScreenFooter>
     </Screen>
   );
@@ -48,7 +56,6 @@ const FullScreenCardScreen = ({route}) => {
 
 const styles = StyleSheet.create({
   body: {justifyContent: 'center', gap: 4},
-  footer: {alignItems: 'center'},
 });
 
 export default FullScreenCardScreen;

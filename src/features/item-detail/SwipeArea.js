@@ -31,9 +31,12 @@ const SwipeArea = ({direction, onPrevious, onNext, children}) => {
       offsetX.set(onSwipe ? translationX : translationX * OVERSCROLL_FACTOR);
     })
     .onEnd(({translationX, velocityX}, isCompleted) => {
-      const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
-      const onSwipe = distance < 0 ? onNext : onPrevious;
-      if (isCompleted && onSwipe && Math.abs(distance) > SWIPE_DISTANCE) {
+      const onSwipe = translationX < 0 ? onNext : onPrevious;
+      // Measured along the drag, so a flick in the opposite direction cancels it.
+      const distance =
+        (translationX + velocityX * VELOCITY_PROJECTION_SECONDS) *
+        Math.sign(translationX);
+      if (isCompleted && onSwipe && distance > SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe);
       } else {
         offsetX.set(withSpring(0));

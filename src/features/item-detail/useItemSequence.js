@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo} from 'react';
 import {getCategory, getCategoryItems, getItem} from '../../catalog';
-import {useAppStore} from '../../hooks/appContext';
+import {useAppStore, useControllers} from '../../hooks/appContext';
 import {useAccessibleItems} from '../../hooks/useAccess';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useItemPrefetch} from '../../hooks/useMedia';
@@ -12,6 +12,7 @@ import {useItemPrefetch} from '../../hooks/useMedia';
  */
 export const useItemSequence = ({itemId, itemIds, listName, direction = 0}) => {
   const navigation = useNavigation();
+  const {playback, recording} = useControllers();
   const isRecording = useAppStore(state => state.isRecording);
   const updateSettings = useAppStore(state => state.updateSettings);
   const item = getItem(itemId);
@@ -28,19 +29,22 @@ export const useItemSequence = ({itemId, itemIds, listName, direction = 0}) => {
     updateSettings({lastItemKind: item.kind, lastItemId: item.id});
   }, [item, updateSettings]);
 
+  const openAdjacentItem = offset => {
+    playback.stopPlayback();
+    // A recording can still be waiting for its permission check.
+    recording.stopRecording();
+    navigation.setParams({itemId: items[index + offset].id, direction: offset});
+  };
+
   const createMoveHandler = offset =>
     items[index + offset] && !isRecording
-      ? () =>
-          navigation.setParams({
-            itemId: items[index + offset].id,
-            direction: offset,
-          })
+      ? () => openAdjacentItem(offset)
       : null;
 
   return {
     item,
     direction,
-    title: `${listName ?? getCategory(item.categoryId).name} · ${index + 1} of ${items.length}`,
+    title: `${listName ?? getCategory(item.categoryId).name} · ${index + 1}\u00A0of\u00A0${items.length}`,
     onPrevious: createMoveHandler(-1),
     onNext: createMoveHandler(1),
   };

@@ -29,10 +29,10 @@ const OnboardingPage = ({
 );
 
 const styles = StyleSheet.create({
-  page: {justifyContent: 'center', paddingBottom: 0},
+  page: {justifyContent: 'center', paddingBottom: 6},
   hero: {
     flexGrow: 1,
-    maxHeight: 420,
+    maxHeight: 460,
     justifyContent: 'space-around',
     gap: 8,
     marginBottom: 12,

@@ -17,6 +17,6 @@ export const PAGES = [
     Artwork: CategoriesArtwork,
     title: 'Start for free',
     message:
-      'Greetings, Daily Life, Family and Friends are free. Premium opens all 900 phrases, 400 words and every game.',
+      'Greetings, Daily Life, Family and Friends are free. Premium opens every category and game.',
   },
 ];

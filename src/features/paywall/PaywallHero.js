@@ -22,26 +22,24 @@ const getOfferTitle = target => {
 
 const PaywallHero = ({target}) => {
   const {isShort} = useLayout();
+  const artworkSize = isShort ? 40 : 110;
   const isUnconfirmed = useAppStore(selectPremiumStatus) === 'unconfirmed';
 
   return (
     <HeroCard style={styles.hero}>
-      {!isShort && (
-        <Row gap={6} style={styles.artwork}>
-          <Illustration name="shopping_bags" size={54} />
-          <Illustration
-            name={isUnconfirmed ? 'satellite_antenna' : 'rickshaw'}
-            size={84}
-          />
-          <Illustration name="curry" size={54} />
-        </Row>
-      )}
+      <Row gap={6} style={styles.artwork}>
+        <Illustration name="shopping_bags" size={artworkSize * 0.6} />
+        <Illustration
+          name={isUnconfirmed ? 'satellite_antenna' : 'rickshaw'}
+          size={artworkSize}
+        />
+        <Illustration name="curry" size={artworkSize * 0.6} />
+      </Row>
       <AppText
         isCentered
         role="heading"
-        variant={isShort ? 'bodyBold' : 'heading'}
-        color="onAccent"
-        style={styles.title}>
+        variant={isShort ? 'bodyBold' : 'title'}
+        color="onAccent">
         {isUnconfirmed
           ? 'Connect to confirm your purchase'
           : getOfferTitle(target)}
@@ -58,14 +56,13 @@ const PaywallHero = ({target}) => {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    maxHeight: 300,
+
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingVertical: 12,
+    gap: 4,
+    paddingVertical: 8,
   },
   artwork: {alignItems: 'flex-end'},
-  title: {maxWidth: 270},
 });
 
 export default PaywallHero;

@@ -44,10 +44,11 @@ const HindiOption = ({item, ...buttonProps}) => {
     <OptionButton
       accessibilityLanguage="hi"
       label={form.hindi}
-      style={styles.textOption}
+      style={[styles.textOption, isShort && styles.denseOption]}
+      iconStyle={isShort && styles.cornerIcon}
       {...buttonProps}>
       <View style={styles.text}>
-        <HindiText size={isShort ? 17 : 20}>{form.hindi}</HindiText>
+        <HindiText size={isShort ? 16 : 20}>{form.hindi}</HindiText>
         <RomanText variant={isShort ? 'caption' : 'callout'}>
           {form.roman}
         </RomanText>
@@ -118,6 +119,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 6,
   },
+  denseOption: {paddingLeft: 10, paddingRight: 8, paddingVertical: 2},
   pictureOption: {
     flexGrow: 1,
     width: '40%',
@@ -127,7 +129,7 @@ const styles = StyleSheet.create({
   text: {flex: 1},
   // The space is reserved, so text does not reflow when the icon appears.
   icon: {width: 24},
-  cornerIcon: {position: 'absolute', top: 6, right: 6},
+  cornerIcon: {position: 'absolute', top: -9, right: -9},
 });
 
 export default OptionList;

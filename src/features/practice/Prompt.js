@@ -5,7 +5,6 @@ import HeroCard from '../../components/HeroCard';
 import HindiText from '../../components/HindiText';
 import PlayButton from '../../components/PlayButton';
 import RomanText from '../../components/RomanText';
-import Row from '../../components/Row';
 import WordPicture from '../../components/WordPicture';
 import {QuizType} from '../../domain/quizTypes';
 import {useLayout} from '../../hooks/useLayout';
@@ -13,17 +12,17 @@ import {radii} from '../../theme';
 import AudioPrompt from './AudioPrompt';
 
 const ListeningPrompt = ({question, isShort, onAudioErrorChange}) => (
-  <View style={styles.centered}>
+  <View style={[styles.centered, !isShort && styles.tallListeningPrompt]}>
     <AudioPrompt
       form={question.form}
-      size={isShort ? 64 : 104}
+      size={isShort ? 72 : 128}
       onErrorChange={onAudioErrorChange}
     />
   </View>
 );
 
 const MeaningPrompt = ({question, isShort}) => (
-  <HeroCard style={styles.centered}>
+  <HeroCard style={[styles.centered, styles.meaningCard]}>
     <AppText
       isCentered
       isCompact
@@ -35,18 +34,18 @@ const MeaningPrompt = ({question, isShort}) => (
 );
 
 const HindiWordPrompt = ({question: {form}, isShort}) => (
-  <Row gap={16} style={styles.centered}>
+  <Card style={[styles.centered, styles.wordCard]}>
     <PlayButton form={form} label="Play the word" size={56} />
     <View style={styles.text}>
       <HindiText size={isShort ? 28 : 34}>{form.hindi}</HindiText>
       <RomanText variant="body">{form.roman}</RomanText>
     </View>
-  </Row>
+  </Card>
 );
 
 const PicturePrompt = ({question: {item}, isShort}) => (
   <Card style={[styles.pictureCard, isShort && styles.shortPictureCard]}>
-    <WordPicture imageKey={item.imageKey} size={isShort ? 64 : 150} />
+    <WordPicture imageKey={item.imageKey} size={isShort ? 96 : 150} />
     <AppText
       isCentered
       variant={isShort ? 'bodyBold' : 'heading'}
@@ -94,6 +93,14 @@ const Prompt = ({quizType, ...promptProps}) => {
 
 const styles = StyleSheet.create({
   tallPrompt: {minHeight: 132, marginBottom: 6},
+  tallListeningPrompt: {minHeight: 176},
+  meaningCard: {minHeight: 60, paddingVertical: 8},
+  wordCard: {
+    flexDirection: 'row',
+    gap: 18,
+    paddingVertical: 8,
+    borderRadius: radii.sheet,
+  },
   centered: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -5,6 +6,7 @@ import Icon from '../../components/Icon';
 import IllustrationTile from '../../components/IllustrationTile';
 import LockBadge from '../../components/LockBadge';
 import Row from '../../components/Row';
+import {FAVORITES_ID} from '../../domain/itemSets';
 import {findBestAttempt} from '../../domain/quiz';
 import {useAppStore} from '../../hooks/appContext';
 import {useOpenRoute} from '../../hooks/useAccess';
@@ -13,6 +15,7 @@ import {useQuizAvailability} from './useQuizAvailability';
 
 /** `quiz` is `{categoryId, quizType}`. */
 const QuizTypeCard = ({quiz}) => {
+  const navigation = useNavigation();
   const openRoute = useOpenRoute();
   const {title, description, illustration, tint} =
     QUIZ_TYPE_INFO[quiz.quizType];
@@ -28,12 +31,18 @@ const QuizTypeCard = ({quiz}) => {
       ? `Best score ${bestAttempt.correct} / ${bestAttempt.total}`
       : description);
 
+  // Favorites may lack eligible items after a purchase, so its Paywall returns to the chooser.
+  const handlePress = () =>
+    isLocked && quiz.categoryId === FAVORITES_ID
+      ? navigation.navigate('Paywall')
+      : openRoute('Quiz', quiz);
+
   return (
     <Card
       aria-label={`${title}, ${isLocked ? 'locked' : subtitle}`}
       color={isDisabled ? 'surfaceVariant' : 'surface'}
       disabled={isDisabled}
-      onPress={() => openRoute('Quiz', quiz)}>
+      onPress={handlePress}>
       <Row gap={14}>
         <View style={isDisabled && styles.disabled}>
           <IllustrationTile name={illustration} tint={tint} />

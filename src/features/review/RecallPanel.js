@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 
 const RecallPanel = ({item, hasRecording, onReveal}) => (
   <BottomPanel>
-    <Row gap={4}>
+    <Row gap={4} style={styles.recorder}>
       <View style={styles.track}>
         <RecordingTrack itemId={item.id} isRecordingHidden={!hasRecording} />
       </View>
@@ -17,7 +17,9 @@ const RecallPanel = ({item, hasRecording, onReveal}) => (
 );
 
 const styles = StyleSheet.create({
-  track: {flex: 2.6, minHeight: 80, flexDirection: 'row'},
+  // The height of the live waveform, so the panel does not move when a recording starts.
+  recorder: {minHeight: 80},
+  track: {flex: 2.6, flexDirection: 'row'},
 });
 
 export default RecallPanel;

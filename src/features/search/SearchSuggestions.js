@@ -19,7 +19,7 @@ const SUGGESTION_GROUPS = [
     Label: AppText,
     queries: ['namaste', 'theek hai', 'achha', 'dhanyawad'],
   },
-  {title: 'In Hindi script', Label: HindiText, queries: ['मदद', 'दोस्त', 'चाय']},
+  {title: 'In Hindi script', Label: HindiText, queries: ['मदद', 'दोस्त', 'माँ']},
 ];
 
 const SearchSuggestions = ({onSelect}) => (

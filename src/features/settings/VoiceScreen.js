@@ -10,6 +10,7 @@ import ScreenBody from '../../components/ScreenBody';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
 import {useAppStore, useControllers} from '../../hooks/appContext';
+import {useLayout} from '../../hooks/useLayout';
 import {selectUsesDeviceVoice} from '../../store/playbackSlice';
 import {spacing} from '../../theme';
 
@@ -20,6 +21,7 @@ const INSTALL_STEPS =
 
 const VoiceScreen = () => {
   const {playback} = useControllers();
+  const {isShort} = useLayout();
   const isForeground = useAppStore(state => state.isForeground);
   const usesDeviceVoice = useAppStore(selectUsesDeviceVoice);
   const updateSettings = useAppStore(state => state.updateSettings);
@@ -35,14 +37,16 @@ const VoiceScreen = () => {
     <Screen>
       <ScreenHeader title="Voice" />
       <ScreenBody>
-        <View>
-          <EmptyState
-            isSmall
-            illustration="speaking_head"
-            title="Choose your guide"
-            message="It speaks in lists, Compare, quizzes and Review."
-          />
-        </View>
+        {!isShort && (
+          <View>
+            <EmptyState
+              isSmall
+              illustration="speaking_head"
+              title="Choose your guide"
+              message="It speaks in lists, Compare, quizzes and Review."
+            />
+          </View>
+        )}
         <View role="radiogroup" aria-label="Voice" style={styles.options}>
           <RadioCard
             title="Guide clips"

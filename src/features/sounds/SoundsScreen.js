@@ -45,7 +45,7 @@ const SoundsScreen = () => {
       <View style={styles.content}>
         <SegmentedControl
           label="Sounds"
-          color="surface"
+          isFullWidth
           options={TABS}
           value={tabIndex}
           onChange={setTabIndex}
