@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {computeMeterPeaks, computePeaks, MAX_PEAK, PEAK_COUNT} from '../peaks';
 
 // 300 levels are a full-length recording.
