@@ -13,6 +13,7 @@ import {
 } from '../appDriver';
 import {createPremiumEntitlement} from '../fixtures/storedData';
 import {CLIP_DURATION_MS} from '../standIns/audio';
+import {answerQuestions, startQuiz} from './practice/quizDriver';
 
 const listLabels = pattern =>
   screen
@@ -162,6 +163,13 @@ describe('acceptance checks', () => {
     expect(
       screen.getByText('Audio needs a connection the first time.'),
     ).toBeOnTheScreen();
+  });
+
+  test('11: "Favorite all missed" raises the Favorites count by 3', async () => {
+    await answerQuestions(await startQuiz('Meaning to Hindi'), {missCount: 3});
+    await pressControls('Favorite all missed', 'Done', 'Back', 'Back');
+
+    expect(getControl('Favorites, 3 saved')).toBeOnTheScreen();
   });
 
   test('12: "Delete my recordings" removes the files', async () => {
