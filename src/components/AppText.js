@@ -1,12 +1,10 @@
 import {StyleSheet, Text} from 'react-native';
 import {
   COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   textVariants,
   useColors,
 } from '../theme';
-
-const HEADING_VARIANTS = ['title', 'heading'];
 
 /** `color` is a theme token. `isCompact` limits font scaling where space is fixed. */
 const AppText = ({
@@ -18,19 +16,19 @@ const AppText = ({
   ...textProps
 }) => {
   const colors = useColors();
-  const isScaleLimited = isCompact || HEADING_VARIANTS.includes(variant);
+  const textStyle = StyleSheet.flatten([
+    textVariants[variant],
+    {color: colors[color]},
+    isCentered && styles.centered,
+    style,
+  ]);
 
   return (
     <Text
       maxFontSizeMultiplier={
-        isScaleLimited ? COMPACT_FONT_SCALE : MAX_FONT_SCALE
+        isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(textStyle.fontSize)
       }
-      style={[
-        textVariants[variant],
-        {color: colors[color]},
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={textStyle}
       {...textProps}
     />
   );

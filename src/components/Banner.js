@@ -7,13 +7,22 @@ import Icon from './Icon';
 import Surface from './Surface';
 
 /** `action` is an optional `{label, onPress}`. */
-const Banner = ({icon, iconColor, message, action, tint = 'yellowTint'}) => {
+const Banner = ({
+  icon,
+  iconColor,
+  message,
+  action,
+  isCompact,
+  tint = 'yellowTint',
+}) => {
   const {isNarrow} = useLayout();
 
   return (
     <Surface color={tint} style={styles.banner}>
       {!isNarrow && <Icon name={icon} size={24} color={iconColor} />}
-      <AppText style={styles.message}>{message}</AppText>
+      <AppText isCompact={isCompact} style={styles.message}>
+        {message}
+      </AppText>
       {action && <Button variant="text" {...action} />}
     </Surface>
   );

@@ -4,12 +4,10 @@ import AppText from './AppText';
 // Phones clip glyphs to the line box, and Devanagari has marks above and below the letters.
 export const HINDI_LINE_HEIGHT = 1.6;
 
-const MAX_BODY_SIZE = 22;
-
 const HindiText = ({size = 20, style, ...textProps}) => (
   <AppText
     accessibilityLanguage="hi"
-    isCompact={size > MAX_BODY_SIZE}
+
     style={[
       {
         fontFamily: fontFamilies.hindi,

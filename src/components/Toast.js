@@ -47,7 +47,7 @@ const Toast = () => {
           backgroundColor: colors.text,
         },
       ]}>
-      <AppText color="background" style={styles.message}>
+      <AppText isCompact color="background" style={styles.message}>
         {toast.message}
       </AppText>
       {toast.action && (
@@ -55,7 +55,7 @@ const Toast = () => {
           aria-label={toast.action.label}
           onPress={handleAction}
           style={styles.action}>
-          <AppText variant="calloutBold" color="background">
+          <AppText isCompact variant="calloutBold" color="background">
             {toast.action.label}
           </AppText>
         </Touchable>

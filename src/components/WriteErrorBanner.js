@@ -9,6 +9,7 @@ const WriteErrorBanner = () => {
   return hasWriteError ? (
     <View role="alert" aria-live="polite" style={styles.container}>
       <Banner
+        isCompact
         icon="warning-outline"
         tint="redTint"
         message="Your latest changes aren’t saved yet. Free up some space, and Boliye will keep trying."

@@ -30,7 +30,9 @@ export const textVariants = {
   captionBold: {fontFamily: bold, fontSize: 13, lineHeight: 18},
 };
 
-export const MAX_FONT_SCALE = 2;
+/** Body text can double, and larger text grows by the same number of points. */
+export const getMaxFontScale = fontSize =>
+  1 + Math.min(1, textVariants.body.fontSize / fontSize);
 
-/** The limit for display type, and for labels in bars that do not scroll. */
+/** The limit for text in areas that do not scroll. */
 export const COMPACT_FONT_SCALE = 1.3;

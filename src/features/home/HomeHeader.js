@@ -15,7 +15,7 @@ const HomeHeader = () => {
 
   return (
     <Row gap={10} style={styles.header}>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText isCompact role="heading" variant="title" style={styles.title}>
         Boliye
       </AppText>
       <Touchable

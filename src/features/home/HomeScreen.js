@@ -23,7 +23,8 @@ const HomeScreen = () => {
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: textVariants.captionBold,
+        // Resets React Navigation's weight, because the font family selects it.
+        tabBarLabelStyle: [textVariants.captionBold, {fontWeight: 'normal'}],
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>
       {TABS.map(({name, kind, icon}) => (

@@ -18,10 +18,15 @@ const CategoryTitle = ({category}) => {
         size={isShort ? 52 : 64}
       />
       <View style={styles.text}>
-        <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
+        <AppText
+          isCompact
+          role="heading"
+          variant={isShort ? 'heading' : 'title'}>
           {category.name}
         </AppText>
-        <AppText color="textSecondary">{summary}</AppText>
+        <AppText isCompact color="textSecondary">
+          {summary}
+        </AppText>
       </View>
     </Row>
   );

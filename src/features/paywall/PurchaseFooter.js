@@ -40,7 +40,11 @@ const PurchaseFooter = ({status, plan, onRetry}) => {
   return (
     <ScreenFooter style={styles.footer}>
       {visibleMessage && (
-        <Banner icon="information-circle-outline" message={visibleMessage} />
+        <Banner
+          isCompact
+          icon="information-circle-outline"
+          message={visibleMessage}
+        />
       )}
       <Button disabled={isRestoring} {...getMainButtonProps()} />
       <AppText isCentered isCompact variant="caption" color="textSecondary">

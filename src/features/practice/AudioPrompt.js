@@ -15,8 +15,12 @@ const AudioPrompt = ({form, size, onErrorChange}) => {
   const isPlaying = useAppStore(state => selectIsPlaying(state, form.audioKey));
 
   const playPrompt = useCallback(
-    async isSlow =>
-      onErrorChange((await playback.playGuide(form, {isSlow})) === 'failed'),
+    async isSlow => {
+      onErrorChange(false);
+      if ((await playback.playGuide(form, {isSlow})) === 'failed') {
+        onErrorChange(true);
+      }
+    },
     [form, onErrorChange, playback],
   );
 

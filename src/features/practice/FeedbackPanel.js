@@ -35,7 +35,7 @@ const FeedbackPanel = ({question: {item, form}, isCorrect, onContinue}) => {
         <ScrollView bounces={false}>
           <Row gap={6}>
             <Icon name={icon} color={color} />
-            <AppText variant="heading" color={color}>
+            <AppText isCompact variant="heading" color={color}>
               {title}
             </AppText>
           </Row>

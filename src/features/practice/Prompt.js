@@ -25,7 +25,6 @@ const MeaningPrompt = ({question, isShort}) => (
   <HeroCard style={[styles.centered, styles.meaningCard]}>
     <AppText
       isCentered
-      isCompact
       variant={isShort ? 'bodyBold' : 'heading'}
       color="onAccent">
       {question.item.english}

@@ -1,8 +1,8 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import MediaNotice from '../../components/MediaNotice';
 import ScreenBody from '../../components/ScreenBody';
 import TapGuard from '../../components/TapGuard';
-import {useAppStore, useControllers, useGetState} from '../../hooks/appContext';
+import {useAppStore, useControllers} from '../../hooks/appContext';
 import {useAudioStatus} from '../../hooks/useMedia';
 import {useSpeakerForm} from '../../hooks/useSpeakerForm';
 import {isErrorStatus} from '../../store/mediaSlice';
@@ -11,29 +11,35 @@ import GradePanel from './GradePanel';
 import RecallPanel from './RecallPanel';
 
 const ReviewCard = ({item, onGrade}) => {
-  const getState = useGetState();
   const {playback, recording} = useControllers();
   const form = useSpeakerForm(item);
   const hasGuideAudio = !isErrorStatus(useAudioStatus(form.audioKey));
   const [isRevealed, setIsRevealed] = useState(false);
+  const latestRecording = useAppStore(state => state.recordings[item.id]);
   // A recording from before this card would reveal the answer, so it is not offered.
-  const [earlierRecording] = useState(() => getState().recordings[item.id]);
-  const selectHasNewRecording = state =>
-    item.id in state.recordings &&
-    state.recordings[item.id] !== earlierRecording;
-  const hasNewRecording = useAppStore(selectHasNewRecording);
+  const [earlierRecording] = useState(latestRecording);
+  const hasNewRecording =
+    latestRecording !== undefined && latestRecording !== earlierRecording;
+
+  const playAnswer = useEffectEvent(() => {
+    if (hasGuideAudio && hasNewRecording) {
+      playback.playComparison(form, item.id);
+    } else if (hasGuideAudio) {
+      playback.playGuide(form);
+    } else if (hasNewRecording) {
+      playback.playRecording(item.id);
+    }
+  });
+
+  useEffect(() => {
+    if (isRevealed) {
+      playAnswer();
+    }
+  }, [isRevealed]);
 
   const handleReveal = async () => {
     await recording.stopRecording();
     setIsRevealed(true);
-    const hasRecording = selectHasNewRecording(getState());
-    if (hasGuideAudio && hasRecording) {
-      playback.playComparison(form, item.id);
-    } else if (hasGuideAudio) {
-      playback.playGuide(form);
-    } else if (hasRecording) {
-      playback.playRecording(item.id);
-    }
   };
 
   return (
