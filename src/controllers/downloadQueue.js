@@ -3,6 +3,9 @@ import {downloadMediaFile} from './mediaFiles';
 
 const DEFAULT_CONCURRENCY = 4;
 
+// Exceeds a category's file count, so one category missing from the host does not stop the rest.
+const MAX_CONSECUTIVE_FAILURES = 100;
+
 /**
  * The app's one download queue, with at most one job per media key. A job's
  * result is 'ready', 'failed', 'diskFull' or 'cancelled'.
@@ -17,6 +20,7 @@ export const createDownloadQueue = ({
   const jobsByKey = new Map();
   let lastJobId = 0;
   let successCount = 0;
+  let consecutiveFailureCount = 0;
 
   const isPending = job => jobsByKey.get(job.mediaKey) === job;
 
@@ -27,10 +31,12 @@ export const createDownloadQueue = ({
     }
   };
 
-  const failQueuedJobs = result =>
+  const failQueuedJobs = result => {
+    consecutiveFailureCount = 0;
     [...jobsByKey.values()]
       .filter(job => !job.abortController)
       .forEach(job => finishJob(job, result));
+  };
 
   const runJob = async job => {
     if (!isPending(job)) {
@@ -50,13 +56,16 @@ export const createDownloadQueue = ({
       return runJob(job);
     }
     const result = status === 'timeout' ? 'failed' : status;
-    const isHostStalled =
-      status === 'timeout' && successCount === initialSuccessCount;
+    consecutiveFailureCount =
+      status === 'ready' ? 0 : consecutiveFailureCount + 1;
+    const isHostUnavailable =
+      consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES ||
+      (status === 'timeout' && successCount === initialSuccessCount);
     if (status === 'ready') {
       successCount += 1;
     } else if (
       isPending(job) &&
-      (status === 'diskFull' || isHostStalled || !getIsOnline())
+      (status === 'diskFull' || isHostUnavailable || !getIsOnline())
     ) {
       // These causes are not specific to one file, so the other jobs would fail too.
       failQueuedJobs(result);

@@ -91,6 +91,15 @@ test('a lost connection stops the download without trying every file', async () 
   expect(listRequestedKeys(app)).toHaveLength(12);
 });
 
+test('a failing host stops the download without trying every file', async () => {
+  const downloadSpy = jest
+    .spyOn(app.services.files, 'downloadFile')
+    .mockRejectedValue(new Error('HTTP 500'));
+  await finishDownloads();
+  expect(app.getState().bulkDownloadError).toBe('failed');
+  expect(downloadSpy.mock.calls.length).toBeLessThan(ALL_KEYS.length / 10);
+});
+
 test('a reconnect resumes the download', async () => {
   app.services.network.setOnline(false);
   await finishDownloads();
