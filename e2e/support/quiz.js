@@ -11,7 +11,13 @@ const createTextFinder = field => async (page, items) => {
 
 // Needs trackPlayback and bundled clips, whose URLs contain their audio key.
 const findPlayedItem = async (page, items) => {
+  const previousLog = await getPlaybackLog(page);
   await pressControls(page, 'Play again');
+  // Playback starts asynchronously, after the click has resolved.
+  await page.waitForFunction(
+    count => window.playbackLog.startedUrls.length > count,
+    previousLog.startedUrls.length,
+  );
   const {startedUrls} = await getPlaybackLog(page);
   return items.find(item => startedUrls.at(-1).includes(`${item.audioKey}.`));
 };
@@ -31,7 +37,10 @@ const SOLVERS = {
     findItem: createTextFinder('english'),
     splitTiles: splitAksharas,
   },
-  'Phrase builder': {findItem: findPlayedItem, splitTiles: splitWords},
+  'Phrase builder': {
+    findItem: createTextFinder('english'),
+    splitTiles: splitWords,
+  },
 };
 
 /** Answers the open question of the quiz `title`. Only a multiple-choice answer can be incorrect. */
