@@ -40,9 +40,12 @@ export const createPlayer = ({appState, audioSession}) => {
       loadedClip.request.settle('failed');
       return;
     }
-    // Events carry no source. Until the native position leaves 0, an event may
-    // still belong to the previous clip.
-    if (loadedClip.currentTime === 0 && nativePlayer.currentTime === 0) {
+    // Events carry no source. Until this clip reports a position, an event that
+    // is ahead of the native position belongs to the previous clip.
+    if (
+      loadedClip.currentTime === 0 &&
+      status.currentTime > nativePlayer.currentTime
+    ) {
       return;
     }
     if (status.didJustFinish) {

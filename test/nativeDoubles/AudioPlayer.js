@@ -75,12 +75,17 @@ export class AudioPlayer extends NativeEmitter {
     clearInterval(this.intervalId);
   }
 
-  advanceClock() {
-    const elapsedSeconds = (this.updateInterval / 1000) * this.playbackRate;
+  /** The position advances even while the JS thread receives no events. */
+  advancePosition(elapsedMs) {
+    const elapsedSeconds = (elapsedMs / 1000) * this.playbackRate;
     this.currentTime = Math.min(
       this.currentTime + elapsedSeconds,
       this.duration,
     );
+  }
+
+  advanceClock() {
+    this.advancePosition(this.updateInterval);
     const didJustFinish = this.currentTime === this.duration;
     if (didJustFinish) {
       this.stopClock();

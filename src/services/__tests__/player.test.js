@@ -104,6 +104,31 @@ test('a late finish event from the previous clip is ignored', async () => {
   expect(nativePlayer.playing).toBe(true);
 });
 
+describe('when the JS thread is blocked while a clip starts', () => {
+  test('a finish event from the previous clip is ignored', async () => {
+    await startPlayback(0);
+    nativePlayer.advancePosition(100);
+    nativePlayer.emitStatus({currentTime: 3, didJustFinish: true});
+    expect(nativePlayer.playing).toBe(true);
+  });
+
+  test('a position from the previous clip is not reported', async () => {
+    const onProgress = jest.fn();
+    player.play({...CLIP, onProgress});
+    await jest.advanceTimersByTimeAsync(0);
+    nativePlayer.advancePosition(100);
+    nativePlayer.emitStatus({currentTime: 2});
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  test('a clip whose first event is its finish event is finished', async () => {
+    const {outcome} = await startPlayback(0);
+    nativePlayer.advancePosition(CLIP_DURATION_MS);
+    nativePlayer.emitStatus({didJustFinish: true});
+    expect(await outcome).toBe('finished');
+  });
+});
+
 test('an interruption with no finish event cancels the clip', async () => {
   const {outcome} = await startPlayback();
   nativePlayer.stopClock();
