@@ -1,7 +1,8 @@
 import {MAX_RECORDING_MS, METERING_INTERVAL_MS} from '../config/recording';
 
-// iOS can drop `forDuration`. The margin lets the native limit fire first.
-export const JS_LIMIT_MS = MAX_RECORDING_MS + 250;
+// iOS can drop `forDuration`. The margin lets the native stop complete first,
+// because Android does not synchronize two stops.
+export const JS_LIMIT_MS = MAX_RECORDING_MS + 1000;
 
 const convertToLinearLevel = decibels =>
   Number.isFinite(decibels) ? Math.min(10 ** (decibels / 20), 1) : 0;
@@ -25,7 +26,8 @@ export const monitorRecording = async ({
   const endPromise = new Promise((resolve, reject) => {
     const pollStatus = () => {
       const status = nativeRecorder.getStatus();
-      if (status.isRecording) {
+      // On iOS, `status.isRecording` stays true if the system stops the recorder.
+      if (nativeRecorder.isRecording) {
         const level = convertToLinearLevel(status.metering);
         levels.push(level);
         durationMs = Math.min(status.durationMillis, MAX_RECORDING_MS);

@@ -30,11 +30,8 @@ const createRecorder = ({appState, audioSession, nativeRecorder}) => {
 
   const stop = () => resolveStopPromise?.();
 
-  const stopNativeRecorder = async () => {
-    if (nativeRecorder.getStatus().canRecord) {
-      await nativeRecorder.stop();
-    }
-  };
+  const stopNativeRecorder = async () =>
+    nativeRecorder.getStatus().canRecord ? nativeRecorder.stop() : undefined;
 
   const recordToCache = async ({onProgress, stopPromise}) => {
     let preparedUri = null;
@@ -44,13 +41,24 @@ const createRecorder = ({appState, audioSession, nativeRecorder}) => {
       // Starts even after an early stop(): iOS cannot stop a recorder that is
       // only prepared, and would start it on the next foreground.
       nativeRecorder.record({forDuration: MAX_RECORDING_MS / 1000});
+      // iOS discards the result of a failed start.
+      if (!nativeRecorder.isRecording) {
+        throw new Error('Recording failed: the recorder did not start.');
+      }
       const {durationMs, levels} = await monitorRecording({
         nativeRecorder,
         onProgress,
         stopPromise,
       });
-      await stopNativeRecorder();
-      return {uri: nativeRecorder.uri, durationMs, levels};
+      // Only Android resolves with a status. It has no `url` if the stop failed,
+      // which leaves a nonempty file with no playable audio.
+      const stopStatus = await stopNativeRecorder();
+      const hasStopFailed = stopStatus && !stopStatus.url;
+      return {
+        uri: nativeRecorder.uri,
+        durationMs: hasStopFailed ? 0 : durationMs,
+        levels,
+      };
     } catch (error) {
       await stopNativeRecorder().catch(noop);
       // The two differ after an iOS media services reset.

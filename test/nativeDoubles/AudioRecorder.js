@@ -13,6 +13,8 @@ export class AudioRecorder extends NativeEmitter {
   /** 'idle', 'prepared', 'recording' or 'paused'. */
   state = 'idle';
   uri = '';
+  /** False once the system stops the input, which iOS omits from `state`. */
+  isInputActive = true;
 
   constructor(options) {
     super();
@@ -22,7 +24,7 @@ export class AudioRecorder extends NativeEmitter {
   }
 
   get isRecording() {
-    return this.state === 'recording';
+    return this.state === 'recording' && this.isInputActive;
   }
 
   async prepareToRecordAsync(options) {
@@ -48,6 +50,10 @@ export class AudioRecorder extends NativeEmitter {
     if (Platform.OS === 'ios' && !audioDevice.mode.allowsRecording) {
       throw new Error('The audio mode does not allow recording.');
     }
+    if (Platform.OS === 'android' && !audioDevice.canStartRecording) {
+      throw new Error('start failed.');
+    }
+    this.isInputActive = audioDevice.canStartRecording;
     this.state = 'recording';
     this.startedAt = Date.now();
     if (forDuration) {
@@ -59,11 +65,12 @@ export class AudioRecorder extends NativeEmitter {
   }
 
   async stop() {
+    if (Platform.OS === 'android') {
+      this.finishRecording();
+      return audioDevice.canFinalizeRecording ? {url: this.uri} : {};
+    }
     // iOS ignores stop() on a recorder that is only prepared.
-    if (
-      Platform.OS === 'android' ||
-      ['recording', 'paused'].includes(this.state)
-    ) {
+    if (['recording', 'paused'].includes(this.state)) {
       this.finishRecording();
     }
   }
@@ -71,10 +78,11 @@ export class AudioRecorder extends NativeEmitter {
   getStatus() {
     const {isMeteringEnabled} =
       Platform.OS === 'android' ? this.constructorOptions : this.options;
+    const isRecording = this.state === 'recording';
     return {
       canRecord: this.state !== 'idle',
-      durationMillis: this.isRecording ? Date.now() - this.startedAt : 0,
-      isRecording: this.isRecording,
+      durationMillis: isRecording ? Date.now() - this.startedAt : 0,
+      isRecording,
       metering: isMeteringEnabled ? audioDevice.meteringDecibels : undefined,
     };
   }

@@ -9,6 +9,8 @@ export const DEFAULT_AUDIO_MODE = {
 
 export const resetAudioDevice = () =>
   Object.assign(audioDevice, {
+    canFinalizeRecording: true,
+    canStartRecording: true,
     meteringDecibels: -20,
     mode: DEFAULT_AUDIO_MODE,
     modeError: null,

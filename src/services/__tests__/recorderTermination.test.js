@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 import {setAppState} from '../../../test/nativeDoubles/appState';
 import {audioDevice} from '../../../test/nativeDoubles/audioDevice';
 import {PREPARE_DURATION_MS} from '../../../test/nativeDoubles/AudioRecorder';
@@ -44,6 +46,29 @@ test('an interruption ends a recording and keeps its audio', async () => {
   await jest.advanceTimersByTimeAsync(METERING_INTERVAL_MS);
   expect(await recording).toMatchObject({durationMs: 1000});
   expect(nativeRecorder.state).toBe('idle');
+});
+
+test('an input that the system stops ends a recording', async () => {
+  const {nativeRecorder, startRecording} = setUpRecorder();
+  const {recording} = await startRecording(1000);
+  nativeRecorder.isInputActive = false;
+  await jest.advanceTimersByTimeAsync(JS_LIMIT_MS);
+  expect(await recording).toMatchObject({durationMs: 1000});
+});
+
+test('a failed start rejects and leaves no cache file', async () => {
+  const {recordClip} = setUpRecorder();
+  audioDevice.canStartRecording = false;
+  await expect(recordClip(1000)).rejects.toThrow('start');
+  expect(listDiskFiles(CACHE_URI)).toEqual([]);
+});
+
+test('a failed stop, which only Android reports, gives a duration of 0', async () => {
+  const {recordClip} = setUpRecorder();
+  audioDevice.canFinalizeRecording = false;
+  expect(await recordClip(1000)).toMatchObject({
+    durationMs: Platform.select({android: 0, ios: 1000}),
+  });
 });
 
 test('stop during preparation leaves no prepared recorder', async () => {
