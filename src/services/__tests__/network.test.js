@@ -1,6 +1,11 @@
+import {resetAppState, setAppState} from '../../../test/nativeDoubles/appState';
 import {
+  OFFLINE_STATE,
+  ONLINE_STATE,
   resetNetwork,
   setNetworkState,
+  unblockNetwork,
+  UNKNOWN_STATE,
 } from '../../../test/nativeDoubles/expoNetwork';
 import {network} from '../network';
 
@@ -10,6 +15,7 @@ jest.mock('expo-network', () =>
 jest.useFakeTimers();
 
 const subscribeFromState = initialState => {
+  resetAppState();
   resetNetwork(initialState);
   const values = [];
   const unsubscribe = network.subscribe(isOnline => values.push(isOnline));
@@ -17,29 +23,40 @@ const subscribeFromState = initialState => {
 };
 
 test('reports the current state, then each change', async () => {
-  const {values} = subscribeFromState({isConnected: false});
+  const {values} = subscribeFromState(OFFLINE_STATE);
   await jest.runAllTimersAsync();
-  setNetworkState({isConnected: true});
+  setNetworkState(ONLINE_STATE);
   expect(values).toEqual([false, true]);
 });
 
 test('discards an initial state that arrives after a change', async () => {
-  const {values} = subscribeFromState({isConnected: false});
-  setNetworkState({isConnected: true});
+  const {values} = subscribeFromState(OFFLINE_STATE);
+  setNetworkState(ONLINE_STATE);
   await jest.runAllTimersAsync();
   expect(values).toEqual([true]);
 });
 
 test('treats an unreadable state as online', async () => {
-  const {values} = subscribeFromState(null);
+  const {values} = subscribeFromState(UNKNOWN_STATE);
   await jest.runAllTimersAsync();
   expect(values).toEqual([true]);
 });
 
+test('reads the state again on return to the foreground', async () => {
+  const {values} = subscribeFromState(ONLINE_STATE);
+  setAppState('background');
+  setNetworkState(OFFLINE_STATE);
+  await jest.runAllTimersAsync();
+  unblockNetwork();
+  setAppState('active');
+  await jest.runAllTimersAsync();
+  expect(values).toEqual([false, true]);
+});
+
 test('reports nothing after unsubscribe', async () => {
-  const {unsubscribe, values} = subscribeFromState({isConnected: true});
+  const {unsubscribe, values} = subscribeFromState(ONLINE_STATE);
   unsubscribe();
   await jest.runAllTimersAsync();
-  setNetworkState({isConnected: false});
+  setNetworkState(OFFLINE_STATE);
   expect(values).toEqual([]);
 });
