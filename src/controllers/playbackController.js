@@ -71,7 +71,9 @@ export const createPlaybackController = ({
   };
 
   const runRequest = async (mode, steps) => {
-    if (store.getState().isRecording) {
+    const {isForeground, isRecording} = store.getState();
+    // A save or a purchase that finishes in the background can request audio.
+    if (isRecording || !isForeground) {
       return 'cancelled';
     }
     stopPlayback();

@@ -63,7 +63,8 @@ export const createRecordingController = ({
     if (!(await recorder.requestPermission())) {
       return 'denied';
     }
-    if (session.isStopRequested) {
+    // The recorder stops on a move to the background, but cannot see an earlier one.
+    if (session.isStopRequested || !store.getState().isForeground) {
       return 'cancelled';
     }
     playback.stopPlayback();

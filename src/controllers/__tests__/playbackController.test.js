@@ -15,6 +15,15 @@ const setUpWithRecording = async options => {
 const advanceClips = clipCount =>
   jest.advanceTimersByTimeAsync(clipCount * CLIP_DURATION_MS);
 
+test('no clip starts in the background', async () => {
+  const {appState, playback, player} = await setUpAudio();
+  appState.setForeground(false);
+  playback.playGuide(phrase);
+  await advanceClips(1);
+
+  expect(player.requests).toEqual([]);
+});
+
 test('a finished clip clears the playback state', async () => {
   const {playback, store} = await setUpAudio();
   const outcome = playback.playGuide(phrase);

@@ -154,6 +154,14 @@ describe('while the permission dialog is open', () => {
     expect(recorder.isRecording).toBe(false);
   });
 
+  test('leaving the app prevents the recording', async () => {
+    const {appState, recorder} = await openPermissionDialog();
+    appState.setForeground(false);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(recorder.isRecording).toBe(false);
+  });
+
   test('an AppState change does not prevent the recording', async () => {
     const {appState, recorder} = await openPermissionDialog();
     appState.setForeground(false);
