@@ -7,7 +7,8 @@ const FORBIDDEN_PATTERNS = [
     reason: 'is outside the allowed Devanagari letters and punctuation',
   },
   {pattern: /[^जफडढ]़/u, reason: 'has a nukta, which only ज़ फ़ ड़ ढ़ take'},
-  {pattern: /ङ|(?<!ज्)ञ/u, reason: 'must be written as an anusvara'},
+  // The lookahead exempts the standalone letters on the Sounds screen.
+  {pattern: /(?!^.$)(?:ङ|(?<!ज्)ञ)/u, reason: 'must be written as an anusvara'},
   {
     pattern: /(?:^|[ -])\p{M}|[ा-्]{2}/u,
     reason: 'has a sign without a base letter',
