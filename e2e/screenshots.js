@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {applyTheme, openScene, SCENES, THEMES} from './scenes';
-import {emulateFontScale, scaleRenderedText} from './support/largeText';
+import {emulateFontScale} from './support/largeText';
 
 const VIEWPORTS = [
   {width: 320, height: 568},
@@ -23,9 +23,9 @@ for (const [name, scene] of Object.entries(SCENES)) {
   }
 
   test(`${name} at 200% text size`, async ({page}) => {
-    await emulateFontScale(page);
+    await emulateFontScale(page, 2);
     await openScene(page, scene);
-    await scaleRenderedText(page);
+
     await page.screenshot({path: `screenshots/large-text/${name}-light.png`});
   });
 }

@@ -6,11 +6,16 @@ export const trackPlayback = page =>
     HTMLMediaElement.prototype.play = function () {
       const url = decodeURIComponent(this.src);
       window.playbackLog.startedUrls.push(url);
-      this.addEventListener(
-        'ended',
-        () => window.playbackLog.finishedUrls.push(url),
-        {once: true},
-      );
+      // Replacing a finished clip cancels its pending `ended` event, so this uses the last `timeupdate`.
+      const handleTimeUpdate = () => {
+        if (this.ended) {
+          this.removeEventListener('timeupdate', handleTimeUpdate, {
+            capture: true,
+          });
+          window.playbackLog.finishedUrls.push(url);
+        }
+      };
+      this.addEventListener('timeupdate', handleTimeUpdate, {capture: true});
       return play.call(this);
     };
   });

@@ -1,4 +1,4 @@
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet, Text, useWindowDimensions} from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   getMaxFontScale,
@@ -10,25 +10,33 @@ import {
 const AppText = ({
   variant = 'callout',
   color = 'text',
+  allowFontScaling = true,
   isCentered,
   isCompact,
   style,
   ...textProps
 }) => {
   const colors = useColors();
-  const textStyle = StyleSheet.flatten([
+  const {fontScale} = useWindowDimensions();
+  const {fontSize, lineHeight, ...textStyle} = StyleSheet.flatten([
     textVariants[variant],
     {color: colors[color]},
     isCentered && styles.centered,
     style,
   ]);
+  const maxScale = isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(fontSize);
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
 
+  // Android scales lineHeight independently of fontSize, which can clip
+  // Devanagari marks, so both are scaled here instead.
   return (
     <Text
-      maxFontSizeMultiplier={
-        isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(textStyle.fontSize)
-      }
-      style={textStyle}
+      allowFontScaling={false}
+      style={{
+        ...textStyle,
+        fontSize: fontSize * scale,
+        lineHeight: lineHeight * scale,
+      }}
       {...textProps}
     />
   );

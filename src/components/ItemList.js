@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {useOpenRoute} from '../hooks/useAccess';
 import {spacing} from '../theme';
 import ItemRow from './ItemRow';
@@ -27,12 +27,14 @@ const ItemList = ({
   }, [items]);
 
   const handleItemPress = useCallback(
-    item =>
+    item => {
+      Keyboard.dismiss();
       openRoute('ItemDetail', {
         itemId: item.id,
         itemIds: itemsRef.current.map(({id}) => id),
         listName,
-      }),
+      });
+    },
     [listName, openRoute],
   );
 

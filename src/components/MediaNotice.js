@@ -7,13 +7,15 @@ import {
 } from '../store/mediaSlice';
 import Banner from './Banner';
 
-export const MEDIA_ERROR_MESSAGES = {
-  offline: 'Audio needs a connection the first time.',
-  failed: 'Audio needs a connection the first time.',
-  diskFull: 'Your phone is out of space. Free some up to download audio.',
+/** `status` is an error status of a media file, and `medium` is 'audio' or 'image'. */
+export const getMediaErrorMessage = (status, medium) => {
+  if (status === 'diskFull') {
+    return 'Your phone is out of space. Free some up to download audio.';
+  }
+  return medium === 'image'
+    ? 'Pictures need a connection the first time.'
+    : 'Audio needs a connection the first time.';
 };
-
-const IMAGE_ERROR_MESSAGE = 'Pictures need a connection the first time.';
 
 const selectMessage = (state, audioKeys, imageKeys) => {
   const audioError = audioKeys
@@ -22,10 +24,10 @@ const selectMessage = (state, audioKeys, imageKeys) => {
   const imageError = imageKeys
     .map(key => selectMediaStatus(state, key))
     .find(isErrorStatus);
-  if (audioError || imageError === 'diskFull') {
-    return MEDIA_ERROR_MESSAGES[audioError ?? imageError];
+  if (audioError) {
+    return getMediaErrorMessage(audioError, 'audio');
   }
-  return imageError && IMAGE_ERROR_MESSAGE;
+  return imageError && getMediaErrorMessage(imageError, 'image');
 };
 
 /** Explains why any of the given media is unavailable, and offers Retry. */

@@ -1,9 +1,13 @@
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {useColors} from '../theme';
 
 const Spinner = ({color = 'primary'}) => {
   const colors = useColors();
-  return <ActivityIndicator aria-hidden color={colors[color]} />;
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={colors[color]} />
+    </View>
+  );
 };
 
 export default Spinner;

@@ -3,16 +3,19 @@ import {useAppStore} from '../hooks/appContext';
 import {spacing} from '../theme';
 import Banner from './Banner';
 
+export const WRITE_ERROR_MESSAGE =
+  'Your latest changes aren’t saved yet. Free up some space, and Boliye will keep trying.';
+
 const WriteErrorBanner = () => {
   const hasWriteError = useAppStore(state => state.hasWriteError);
 
   return hasWriteError ? (
-    <View role="alert" aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       <Banner
         isCompact
         icon="warning-outline"
         tint="redTint"
-        message="Your latest changes aren’t saved yet. Free up some space, and Boliye will keep trying."
+        message={WRITE_ERROR_MESSAGE}
       />
     </View>
   ) : null;

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import HeroCard from '../../components/HeroCard';
 import ScreenBody from '../../components/ScreenBody';
@@ -8,35 +8,32 @@ const OnboardingPage = ({
   width,
   isCurrent,
 }) => (
-  <ScreenBody
-    aria-hidden={!isCurrent}
-    tabIndex={isCurrent ? 0 : -1}
-    style={[styles.page, {width}]}>
-    <HeroCard aria-hidden style={styles.hero}>
-      <Artwork />
-    </HeroCard>
-    <AppText isCentered role="heading" variant="title">
-      {title}
-    </AppText>
-    <AppText
-      isCentered
-      variant="body"
-      color="textSecondary"
-      style={styles.message}>
-      {message}
-    </AppText>
-  </ScreenBody>
+  <View aria-hidden={!isCurrent} style={[styles.page, {width}]}>
+    <ScreenBody tabIndex={isCurrent ? 0 : -1} style={styles.content}>
+      <HeroCard style={styles.hero}>
+        <View aria-hidden style={styles.artwork}>
+          <Artwork />
+        </View>
+      </HeroCard>
+      <AppText isCentered role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText
+        isCentered
+        variant="body"
+        color="textSecondary"
+        style={styles.message}>
+        {message}
+      </AppText>
+    </ScreenBody>
+  </View>
 );
 
 const styles = StyleSheet.create({
-  page: {justifyContent: 'center', paddingBottom: 6},
-  hero: {
-    flexGrow: 1,
-    maxHeight: 460,
-    justifyContent: 'space-around',
-    gap: 8,
-    marginBottom: 12,
-  },
+  page: {flexGrow: 1},
+  content: {justifyContent: 'center', paddingBottom: 6},
+  hero: {flexGrow: 1, maxHeight: 460, marginBottom: 12},
+  artwork: {flexGrow: 1, justifyContent: 'space-around', gap: 8},
   // Three lines, so that the hero has the same height on every page.
   message: {minHeight: 72},
 });

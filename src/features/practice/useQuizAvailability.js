@@ -1,16 +1,22 @@
-import {MEDIA_ERROR_MESSAGES} from '../../components/MediaNotice';
+import {getMediaErrorMessage} from '../../components/MediaNotice';
 import {formatCount} from '../../domain/format';
-import {isItemEligible, MIN_QUIZ_ITEM_COUNT} from '../../domain/quizTypes';
+import {
+  getRequiredMedium,
+  isItemEligible,
+  MIN_QUIZ_ITEM_COUNT,
+} from '../../domain/quizTypes';
 import {useAppStore} from '../../hooks/appContext';
 import {useAccessibleItems, useIsLocked} from '../../hooks/useAccess';
 import {useItemSet} from '../../hooks/useItemSet';
+import {isErrorStatus} from '../../store/mediaSlice';
 import {selectQuizMediaStatus} from './quizSelectors';
 import {QUIZ_TYPE_INFO} from './quizTypeInfo';
 
-const MEDIA_REASONS = {
-  ...MEDIA_ERROR_MESSAGES,
-  downloading: 'Downloading…',
-  ready: null,
+const getMediaReason = (status, quizType) => {
+  if (isErrorStatus(status)) {
+    return getMediaErrorMessage(status, getRequiredMedium(quizType));
+  }
+  return status === 'downloading' ? 'Downloading…' : null;
 };
 
 /** `disabledReason` says why an unlocked quiz cannot start, and is null when it can. */
@@ -26,7 +32,7 @@ export const useQuizAvailability = ({categoryId, quizType}) => {
   const reason =
     missingCount > 0
       ? `Save ${formatCount(missingCount, `more ${QUIZ_TYPE_INFO[quizType].itemNoun}`)}`
-      : MEDIA_REASONS[mediaStatus];
+      : getMediaReason(mediaStatus, quizType);
 
   return {isLocked, disabledReason: isLocked ? null : reason};
 };

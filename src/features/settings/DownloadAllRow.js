@@ -4,7 +4,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import LockBadge from '../../components/LockBadge';
-import {MEDIA_ERROR_MESSAGES} from '../../components/MediaNotice';
+import {getMediaErrorMessage} from '../../components/MediaNotice';
 import ProgressBar from '../../components/ProgressBar';
 import {formatFileSize, formatMegabytes} from '../../domain/format';
 import {useAppStore, useControllers} from '../../hooks/appContext';
@@ -17,7 +17,7 @@ const ROW_PROPS = {icon: 'cloud-download-outline', title: 'Download all audio'};
 
 const ERROR_MESSAGES = {
   failed: 'Some files didn’t download. Check your connection.',
-  diskFull: MEDIA_ERROR_MESSAGES.diskFull,
+  diskFull: getMediaErrorMessage('diskFull', 'audio'),
 };
 
 const DownloadProgress = ({cachedBytes, totalBytes}) => {

@@ -42,7 +42,7 @@ const LearningSection = () => {
         title="Show romanization"
         description="Hindi in English letters">
         <Switch
-          aria-label="Show romanization"
+          accessibilityLabel="Show romanization"
           value={showRoman}
           onValueChange={setShowRoman}
           thumbColor={colors.heroSurface}

@@ -6,7 +6,9 @@ import {useEffect, useMemo} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import Screen from '../../components/Screen';
 import Toast from '../../components/Toast';
+import {WRITE_ERROR_MESSAGE} from '../../components/WriteErrorBanner';
 import {useAppStore} from '../../hooks/appContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {fontAssets, useColors} from '../../theme';
 import LoadErrorScreen from './LoadErrorScreen';
 import RecoveryScreen from './RecoveryScreen';
@@ -42,6 +44,8 @@ const AppShell = ({children}) => {
   const loadStatus = useAppStore(state => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
+  const hasWriteError = useAppStore(state => state.hasWriteError);
+  useAnnouncement(hasWriteError && WRITE_ERROR_MESSAGE);
 
   useEffect(() => {
     if (!isLoading) {
