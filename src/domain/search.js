@@ -3,7 +3,7 @@ import {findQueryMatches} from './searchMatches';
 import {tokenizeQuery} from './spelling';
 
 export {filterItems} from './listFilter';
-export {createSearchIndex} from './searchIndex';
+export {createSearchIndex, indexItem} from './searchIndex';
 
 const MAX_RESULT_COUNT = 50;
 // Among matches of equal quality, the text with the fewest words ranks first.
