@@ -3,6 +3,7 @@ import {useAnnouncement} from '../hooks/useAnnouncement';
 import {
   isErrorStatus,
   selectAudioStatus,
+  selectHasMediaErrors,
   selectMediaStatus,
 } from '../store/mediaSlice';
 import Banner from './Banner';
@@ -18,6 +19,10 @@ export const getMediaErrorMessage = (status, medium) => {
 };
 
 const selectMessage = (state, audioKeys, imageKeys) => {
+  // Avoids a scan of a long list on every store update.
+  if (!selectHasMediaErrors(state)) {
+    return undefined;
+  }
   const audioError = audioKeys
     .map(key => selectAudioStatus(state, key))
     .find(isErrorStatus);

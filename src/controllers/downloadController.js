@@ -1,46 +1,27 @@
-import {throttle, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {getPremiumMediaKeys} from '../catalog/media';
 import {selectIsPremium} from '../store/entitlementSlice';
 import {selectIsMediaReady} from '../store/mediaSlice';
-import {createCacheEntry} from './mediaFiles';
+import {createResultBuffer} from './downloadResults';
 
 const BULK_PRIORITY = 0;
-
-// A store update copies the whole cache, so bulk results are applied in batches.
-const BULK_UPDATE_INTERVAL_MS = 200;
 
 export const createDownloadController = ({queue, store}) => {
   let lastPriority = BULK_PRIORITY + 1;
   let bulkRunId = 0;
-  let completedBulkKeys = [];
+  const {addResult, flushResults} = createResultBuffer(store);
 
   const isMissing = mediaKey => !selectIsMediaReady(store.getState(), mediaKey);
 
-  const commitBulkResults = () => {
-    if (completedBulkKeys.length > 0) {
-      store.getState().addCacheEntries(completedBulkKeys.map(createCacheEntry));
-      completedBulkKeys = [];
-    }
-  };
-
-  const scheduleBulkCommit = throttle(
-    commitBulkResults,
-    BULK_UPDATE_INTERVAL_MS,
-  );
-
   const downloadVisibleFile = async (mediaKey, priority) => {
     const result = await queue.enqueueDownload(mediaKey, priority);
-    if (result === 'cancelled' || !isMissing(mediaKey)) {
-      return;
-    }
-    if (result === 'ready') {
-      store.getState().addCacheEntries([createCacheEntry(mediaKey)]);
-    } else {
-      store.getState().setDownloadError(mediaKey, result);
+    if (isMissing(mediaKey)) {
+      addResult(mediaKey, result);
     }
   };
 
   const downloadMissingFiles = async (mediaKeys, priority) => {
+    flushResults();
     const missingKeys = uniq(mediaKeys).filter(isMissing);
     if (missingKeys.length === 0 || !selectIsPremium(store.getState())) {
       return;
@@ -49,6 +30,7 @@ export const createDownloadController = ({queue, store}) => {
     await Promise.all(
       missingKeys.map(mediaKey => downloadVisibleFile(mediaKey, priority)),
     );
+    flushResults();
   };
 
   /** Downloads the missing `mediaKeys` in order, ahead of every earlier request. */
@@ -62,14 +44,13 @@ export const createDownloadController = ({queue, store}) => {
   const downloadBulkFile = async mediaKey => {
     const result = await queue.enqueueDownload(mediaKey, BULK_PRIORITY);
     if (result === 'ready') {
-      completedBulkKeys.push(mediaKey);
-      scheduleBulkCommit();
+      addResult(mediaKey, result);
     }
     return result;
   };
 
   const setBulkState = (isBulkDownloadRequested, error = null) => {
-    commitBulkResults();
+    flushResults();
     store.getState().setBulkDownloadError(error);
     store.getState().updateSettings({isBulkDownloadRequested});
   };
@@ -99,11 +80,11 @@ export const createDownloadController = ({queue, store}) => {
   const suspendDownloads = () => {
     bulkRunId += 1;
     queue.cancelDownloads();
-    scheduleBulkCommit.cancel();
-    commitBulkResults();
+    flushResults();
   };
 
   const resumeDownloads = () => {
+    flushResults();
     const {downloadErrors, settings} = store.getState();
     // A transfer that outlived a suspension or a lost connection may have a closed socket.
     queue.allowRetry();

@@ -18,7 +18,6 @@ export const createDownloadQueue = ({
 }) => {
   const queue = new PQueue({concurrency});
   const jobsByKey = new Map();
-  let lastJobId = 0;
   let successCount = 0;
   let consecutiveFailureCount = 0;
 
@@ -28,6 +27,9 @@ export const createDownloadQueue = ({
     if (isPending(job)) {
       jobsByKey.delete(job.mediaKey);
       job.resolve(result);
+    }
+    if (jobsByKey.size === 0) {
+      queue.clear();
     }
   };
 
@@ -73,11 +75,16 @@ export const createDownloadQueue = ({
     finishJob(job, result);
   };
 
+  // A job that is scheduled again leaves a stale task, which does nothing.
+  // PQueue's setPriority would instead scan the queue once per job.
+  const scheduleJob = (job, priority) => {
+    job.priority = priority;
+    queue.add(() => job.abortController === null && runJob(job), {priority});
+  };
+
   const addJob = (mediaKey, priority) => {
     const job = {
-      id: String(++lastJobId),
       mediaKey,
-      priority,
       abortController: null,
       canRetry: false,
     };
@@ -85,7 +92,7 @@ export const createDownloadQueue = ({
       job.resolve = resolve;
     });
     jobsByKey.set(mediaKey, job);
-    queue.add(() => runJob(job), {id: job.id, priority});
+    scheduleJob(job, priority);
     return job;
   };
 
@@ -93,10 +100,7 @@ export const createDownloadQueue = ({
   const enqueueDownload = (mediaKey, priority) => {
     const job = jobsByKey.get(mediaKey) ?? addJob(mediaKey, priority);
     if (priority > job.priority) {
-      job.priority = priority;
-      if (!job.abortController) {
-        queue.setPriority(job.id, priority);
-      }
+      scheduleJob(job, priority);
     }
     return job.result;
   };

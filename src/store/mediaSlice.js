@@ -19,13 +19,16 @@ export const createMediaSlice = set => ({
   removeCacheEntries: mediaKeys =>
     set(state => ({mediaCache: omit(state.mediaCache, mediaKeys)})),
 
-  setDownloadError: (mediaKey, error) =>
-    set(state => ({
-      downloadErrors: {...state.downloadErrors, [mediaKey]: error},
-    })),
+  addDownloadErrors: errorsByKey =>
+    set(state => ({downloadErrors: {...state.downloadErrors, ...errorsByKey}})),
 
+  // Every row that mounts calls this. Returning `state` notifies no subscriber.
   clearDownloadErrors: mediaKeys =>
-    set(state => ({downloadErrors: omit(state.downloadErrors, mediaKeys)})),
+    set(state =>
+      mediaKeys.some(key => key in state.downloadErrors)
+        ? {downloadErrors: omit(state.downloadErrors, mediaKeys)}
+        : state,
+    ),
 
   setBulkDownloadError: bulkDownloadError => set({bulkDownloadError}),
 
@@ -51,6 +54,10 @@ export const selectMediaStatus = (state, mediaKey) => {
 /** Like selectMediaStatus, except that the device voice needs no file. */
 export const selectAudioStatus = (state, audioKey) =>
   selectUsesDeviceVoice(state) ? 'ready' : selectMediaStatus(state, audioKey);
+
+/** When this is false, no media key has an error status. */
+export const selectHasMediaErrors = state =>
+  !state.isOnline || Object.keys(state.downloadErrors).length > 0;
 
 export const isErrorStatus = status =>
   status !== 'ready' && status !== 'downloading';

@@ -26,13 +26,18 @@ const selectItemMediaStatus = (state, item, quizType) => {
 
 /** Returns 'ready' when enough `items` have their media, or else the status that prevents it. */
 export const selectQuizMediaStatus = (state, items, quizType) => {
-  const statuses = items.map(item =>
-    selectItemMediaStatus(state, item, quizType),
-  );
-  const readyCount = statuses.filter(status => status === 'ready').length;
-  return readyCount >= MIN_QUIZ_ITEM_COUNT
-    ? 'ready'
-    : (statuses.find(isErrorStatus) ?? 'downloading');
+  let readyCount = 0;
+  let errorStatus;
+  for (const item of items) {
+    const status = selectItemMediaStatus(state, item, quizType);
+    if (status === 'ready' && ++readyCount === MIN_QUIZ_ITEM_COUNT) {
+      return 'ready';
+    }
+    if (isErrorStatus(status)) {
+      errorStatus ??= status;
+    }
+  }
+  return errorStatus ?? 'downloading';
 };
 
 export const createQuestionsFromState = (state, {categoryId, quizType}) => {

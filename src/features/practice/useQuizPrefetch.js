@@ -1,5 +1,5 @@
 import {uniq} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {getCategoryItems} from '../../catalog';
 import {useItemPrefetch} from '../../hooks/useMedia';
 
@@ -12,5 +12,6 @@ export const useQuizPrefetch = items => {
     return [...items, ...topicIds.flatMap(getCategoryItems)];
   }, [items]);
 
-  useItemPrefetch(prefetchItems);
+  // Favorites can need thousands of files, so they are queued after the first paint.
+  useItemPrefetch(useDeferredValue(prefetchItems, []));
 };
