@@ -61,6 +61,8 @@ const ItemList = ({
       ListEmptyComponent={emptyState}
       contentContainerStyle={[screenContentStyle, styles.content]}
       initialNumToRender={8}
+      // A batch cannot be interrupted, so a small one keeps taps responsive.
+      maxToRenderPerBatch={4}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

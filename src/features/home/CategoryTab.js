@@ -1,8 +1,6 @@
-import {getCategoriesOfKind} from '../../catalog';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
-import CardGrid from './CardGrid';
-import CategoryCard from './CategoryCard';
+import CategoryGrid from './CategoryGrid';
 import ContinueCard from './ContinueCard';
 import GracePeriodNotice from './GracePeriodNotice';
 import HomeHeader from './HomeHeader';
@@ -17,11 +15,7 @@ const CategoryTab = ({route}) => (
       <GracePeriodNotice />
       <ContinueCard />
       <Shortcuts />
-      <CardGrid>
-        {getCategoriesOfKind(route.params.kind).map(category => (
-          <CategoryCard key={category.id} category={category} />
-        ))}
-      </CardGrid>
+      <CategoryGrid kind={route.params.kind} />
     </ScreenBody>
   </Screen>
 );

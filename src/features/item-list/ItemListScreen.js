@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {getCategory, getCategoryItems} from '../../catalog';
 import AutoplayButton from '../../components/AutoplayButton';
 import EmptyState from '../../components/EmptyState';
@@ -15,9 +15,11 @@ const ItemListScreen = ({navigation, route}) => {
   const category = getCategory(route.params.categoryId);
   const items = getCategoryItems(category.id);
   const [query, setQuery] = useState('');
+  // Deferring lets the field show each keystroke before the rows render.
+  const deferredQuery = useDeferredValue(query);
   const matchingItems = useMemo(
-    () => filterItems(items, query),
-    [items, query],
+    () => filterItems(items, deferredQuery),
+    [items, deferredQuery],
   );
   useItemPrefetch(items);
 
