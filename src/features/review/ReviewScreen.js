@@ -14,7 +14,7 @@ const createSession = items => ({
 });
 
 const ReviewScreen = () => {
-  const {playback} = useControllers();
+  const {playback, recording} = useControllers();
   const gradeItem = useAppStore(state => state.gradeItem);
   const queue = useReviewQueue();
   const [session, setSession] = useState(() => createSession(queue));
@@ -33,6 +33,8 @@ const ReviewScreen = () => {
 
   const handleGrade = isCorrect => {
     playback.stopPlayback();
+    // A recording can still be waiting for its permission check.
+    recording.stopRecording();
     gradeItem(item, isCorrect);
     setSession({
       pendingItems: laterItems,

@@ -108,6 +108,15 @@ describe('a Review card', () => {
     expect(screen.getByText(hello.hindi)).toBeOnTheScreen();
   });
 
+  test('does not record after it is graded during the permission check', async () => {
+    const {recorder} = await openCard(hello);
+    recorder.requestPermission = () => delay(1000).then(() => true);
+    await pressControls('Show answer', 'Record', 'Got it');
+    await advanceTime(1000);
+
+    expect(recorder.isRecording).toBe(false);
+  });
+
   test('can be graded offline without its audio', async () => {
     await openCard(getItem('phrase_travel_01'), {
       isPremium: true,
