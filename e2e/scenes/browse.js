@@ -47,6 +47,11 @@ const breakStorageMethod = (page, method) =>
     };
   }, method);
 
+const breakTextNormalization = page =>
+  page.evaluate(() => {
+    delete String.prototype.normalize;
+  });
+
 export const BROWSE_SCENES = {
   'onboarding-1': {options: FIRST_LAUNCH},
   'onboarding-2': {options: FIRST_LAUNCH, steps: ['Next', waitForPage(2)]},
@@ -84,6 +89,20 @@ export const BROWSE_SCENES = {
     steps: ['Favorites', 'Remove from favorites: Hello'],
   },
   'storage-read-error': {prepare: page => breakStorageMethod(page, 'getItem')},
+  'storage-newer-version': {
+    prepare: page =>
+      page.addInitScript(() =>
+        localStorage.setItem('boliye/favorites', '{"version": 999}'),
+      ),
+  },
+  'render-error': {
+    steps: [
+      'Greetings',
+      breakTextNormalization,
+      typeText('Search Greetings', 'hello'),
+      waitForText('Something went wrong'),
+    ],
+  },
   'storage-write-error': {
     prepare: page => breakStorageMethod(page, 'setItem'),
     steps: ['Greetings', 'Add to favorites: Hello'],

@@ -27,7 +27,8 @@ export const openScene = async (page, {prepare, options, steps = []}) => {
     await (typeof step === 'function' ? step(page) : pressControls(page, step));
   }
   await page.addStyleTag({
-    content: '[aria-label="Developer panel"] {display: none !important}',
+    content:
+      '[aria-label="Developer panel"], #error-overlay, #error-toast {display: none !important}',
   });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 };
