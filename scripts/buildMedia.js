@@ -2,7 +2,7 @@
 import {buildArtwork, getPictureSource, renderPicture} from './images';
 import {buildCatalogMedia} from './media/buildCatalogMedia';
 
-async function main() {
+const main = async () => {
   const categoryIds = process.argv.slice(2);
   const {builtKeys, removedPaths, errors} = await buildCatalogMedia(
     {rootDirectory: process.cwd(), pictures: {getPictureSource, renderPicture}},
@@ -17,6 +17,6 @@ async function main() {
     `Media: ${builtKeys.length} built, ${removedPaths.length} removed, ${errors.length} failed.`,
   );
   process.exitCode = errors.length > 0 ? 1 : 0;
-}
+};
 
 main();

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {create} from 'fontkit';
 import {allItems} from '../../src/catalog';
+import {listItemUtterances} from '../catalog/utterances';
 
 const FONT_PATHS = {
   'Nunito SemiBold': 'nunito/600SemiBold/Nunito_600SemiBold.ttf',
@@ -9,14 +10,7 @@ const FONT_PATHS = {
     'noto-sans-devanagari/600SemiBold/NotoSansDevanagari_600SemiBold.ttf',
 };
 
-const forms = allItems
-  .flatMap(item => [
-    item,
-    item.femaleSpeakerVariant,
-    item.femaleListenerVariant,
-    ...(item.examples ?? []),
-  ])
-  .filter(Boolean);
+const forms = allItems.flatMap(listItemUtterances);
 
 test.each([
   ['Nunito SemiBold', 'roman'],

@@ -11,7 +11,7 @@ const RAW_FORMAT_ARGS = `-f f32le -ac 1 -ar ${CLIP_SETTINGS.sampleRate}`.split(
 
 const execFileAsync = promisify(execFile);
 
-async function runCommand(command, args, input) {
+const runCommand = async (command, args, input) => {
   const execution = execFileAsync(command, args, {
     encoding: 'buffer',
     maxBuffer: Infinity,
@@ -20,36 +20,34 @@ async function runCommand(command, args, input) {
   execution.child.stdin.on('error', () => {}).end(input);
   const {stdout} = await execution;
   return stdout;
-}
+};
 
 /** Copies `buffer`, since a typed array view needs an aligned offset. */
-function copyToArrayBuffer(buffer) {
-  return new Uint8Array(buffer).buffer;
-}
+const copyToArrayBuffer = buffer => new Uint8Array(buffer).buffer;
 
 /** Runs espeak-ng on `phonemes` in the guide voice, and returns its standard output. */
-export function runEspeak(phonemes, outputArgs) {
+export const runEspeak = (phonemes, outputArgs) => {
   const {voice, wordsPerMinute, amplitude} = VOICE_SETTINGS;
   const voiceArgs = `-v ${voice} -s ${wordsPerMinute} -a ${amplitude}`.split(
     ' ',
   );
   return runCommand('espeak-ng', [...voiceArgs, ...outputArgs, phonemes]);
-}
+};
 
-export async function synthesizeSamples(phonemes) {
+export const synthesizeSamples = async phonemes => {
   const wav = await runEspeak(phonemes, ['--stdout']);
   const pcm = new Int16Array(copyToArrayBuffer(wav.subarray(WAV_HEADER_BYTES)));
   return new Float32Array(pcm).map(sample => sample / INT16_FULL_SCALE);
-}
+};
 
 /** Decodes an audio file of any sample rate and channel count to mono samples. */
-export async function decodeSamples(filePath) {
+export const decodeSamples = async filePath => {
   const args = ['-v', 'error', '-i', filePath, ...RAW_FORMAT_ARGS, 'pipe:1'];
   return new Float32Array(copyToArrayBuffer(await runCommand('ffmpeg', args)));
-}
+};
 
 /** Limits peaks and encodes MP3. `-bitexact` makes the bytes repeatable. */
-export function encodeMp3(samples) {
+export const encodeMp3 = samples => {
   const ceiling = convertDbToAmplitude(CLIP_SETTINGS.limiterCeilingDb);
   const args = [
     ['-v', 'error', ...RAW_FORMAT_ARGS, '-i', 'pipe:0'],
@@ -63,4 +61,4 @@ export function encodeMp3(samples) {
     samples.byteLength,
   );
   return runCommand('ffmpeg', args, input);
-}
+};

@@ -7,7 +7,7 @@ const QUESTION_TAGS = new Set(['nā', 'na']);
 const WHAT_COLLOCATES = new Set(['huā', 'hai', 'hāl', 'bāt', 'chal', 'kar']);
 
 /** Tells the kyā that marks a yes/no question from the one that means "what". */
-function isYesNoMarker(word, index, words) {
+const isYesNoMarker = (word, index, words) => {
   if (word.roman !== 'kyā') {
     return false;
   }
@@ -20,16 +20,15 @@ function isYesNoMarker(word, index, words) {
   return isClauseStart
     ? Boolean(nextWord) && !WHAT_COLLOCATES.has(nextWord.roman)
     : !nextWord;
-}
+};
 
-function isQuestionWord({roman}) {
-  return roman.split('-').some(part => QUESTION_WORD_PATTERN.test(part));
-}
+const isQuestionWord = ({roman}) =>
+  roman.split('-').some(part => QUESTION_WORD_PATTERN.test(part));
 
 /** Decides whether a question, given as `{roman, gloss, punctuation}` words, ends on a rising pitch. */
-export function isYesNoQuestion(words) {
+export const isYesNoQuestion = words => {
   const hasQuestionTag = QUESTION_TAGS.has(words.at(-1).roman);
   return (
     hasQuestionTag || words.some(isYesNoMarker) || !words.some(isQuestionWord)
   );
-}
+};

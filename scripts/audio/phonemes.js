@@ -3,7 +3,7 @@ import {isUnstressedWord} from './stress';
 import {convertWordToPhonemes} from './wordPhonemes';
 
 /** Splits `hindi` and `roman` at `separator` and pairs the parts. */
-function alignParts({hindi, roman}, separator) {
+const alignParts = ({hindi, roman}, separator) => {
   const hindiParts = hindi.split(separator);
   const romanParts = roman.split(separator);
   if (hindiParts.length !== romanParts.length) {
@@ -13,18 +13,17 @@ function alignParts({hindi, roman}, separator) {
     hindi: hindiParts[index],
     roman: part,
   }));
-}
+};
 
-function parseWords(utterance) {
-  return alignParts(utterance, ' ').map((part, index) => {
+const parseWords = utterance =>
+  alignParts(utterance, ' ').map((part, index) => {
     const [, roman, punctuation] = part.roman.match(/^(.*?)([,.?!]?)$/s);
     const gloss = utterance.gloss?.[index];
     return {hindi: part.hindi, roman, punctuation, gloss};
   });
-}
 
 /** Splits `words` after each one whose punctuation matches `boundaryPattern`. */
-function splitAtPunctuation(words, boundaryPattern) {
+const splitAtPunctuation = (words, boundaryPattern) => {
   const groups = [[]];
   for (const word of words) {
     groups.at(-1).push(word);
@@ -33,9 +32,9 @@ function splitAtPunctuation(words, boundaryPattern) {
     }
   }
   return groups.filter(group => group.length > 0);
-}
+};
 
-function convertClause(words) {
+const convertClause = words => {
   const parts = words.flatMap(word => alignParts(word, '-'));
   // A clause needs a stressed syllable, even when it is only "hai".
   const hasContentWord = parts.some(({roman}) => !isUnstressedWord(roman));
@@ -46,17 +45,16 @@ function convertClause(words) {
     }),
   );
   return `[[${phonemes.join(' ')}]]${words.at(-1).punctuation || '.'}`;
-}
+};
 
-function convertSentence(words) {
+const convertSentence = words => {
   const phonemes = splitAtPunctuation(words, /,/).map(convertClause).join(' ');
   // espeak-ng raises the pitch at every "?", and Hindi only in yes/no questions.
   return isYesNoQuestion(words) ? phonemes : phonemes.replace(/\?$/, '.');
-}
+};
 
 /** Converts `{hindi, roman, gloss}` to espeak-ng input. Throws on text outside the romanization scheme. */
-export function convertToPhonemes(utterance) {
-  return splitAtPunctuation(parseWords(utterance), /[.?!]/)
+export const convertToPhonemes = utterance =>
+  splitAtPunctuation(parseWords(utterance), /[.?!]/)
     .map(convertSentence)
     .join(' ');
-}

@@ -1,27 +1,27 @@
 import {decodeSamples, encodeMp3, synthesizeSamples} from './audioTools';
 import {
-  computePeaks,
+  computeClipPeaks,
   getDurationMs,
   normalizeLevel,
   padWithSilence,
   trimSilence,
 } from './samples';
 
-async function masterClip(rawSamples) {
+const masterClip = async rawSamples => {
   const samples = padWithSilence(normalizeLevel(trimSilence(rawSamples)));
   return {
     content: await encodeMp3(samples),
     durationMs: getDurationMs(samples),
-    peaks: computePeaks(samples),
+    peaks: computeClipPeaks(samples),
   };
-}
+};
 
-export async function renderSynthesizedClip(phonemes) {
+export const renderSynthesizedClip = async phonemes => {
   const clip = await masterClip(await synthesizeSamples(phonemes));
   return {...clip, isSynthesized: true};
-}
+};
 
-export async function renderRecordedClip(recordingPath) {
+export const renderRecordedClip = async recordingPath => {
   try {
     const clip = await masterClip(await decodeSamples(recordingPath));
     return {...clip, isSynthesized: false};
@@ -31,4 +31,4 @@ export async function renderRecordedClip(recordingPath) {
       : error.message;
     throw new Error(`${recordingPath}: ${reason}`, {cause: error});
   }
-}
+};

@@ -1,27 +1,24 @@
 import {range} from 'es-toolkit';
+import {computePeaks} from '../../src/domain/peaks';
 import {CLIP_SETTINGS} from './settings';
 
 // `samples` is always a mono Float32Array at CLIP_SETTINGS.sampleRate.
 
-export function convertDbToAmplitude(decibels) {
-  return 10 ** (decibels / 20);
-}
+export const convertDbToAmplitude = decibels => 10 ** (decibels / 20);
 
-function getSampleCount(durationMs) {
-  return Math.round((durationMs * CLIP_SETTINGS.sampleRate) / 1000);
-}
+const getSampleCount = durationMs =>
+  Math.round((durationMs * CLIP_SETTINGS.sampleRate) / 1000);
 
-export function getDurationMs(samples) {
-  return Math.round((samples.length * 1000) / CLIP_SETTINGS.sampleRate);
-}
+export const getDurationMs = samples =>
+  Math.round((samples.length * 1000) / CLIP_SETTINGS.sampleRate);
 
-export function computeRms(samples) {
+export const computeRms = samples => {
   const energy = samples.reduce((sum, sample) => sum + sample * sample, 0);
   return Math.sqrt(energy / samples.length);
-}
+};
 
 /** Removes leading and trailing silence. Throws if `samples` is all silence. */
-export function trimSilence(samples) {
+export const trimSilence = samples => {
   const {windowMs, silenceFloorDb, trimThresholdDb} = CLIP_SETTINGS;
   const windowSize = getSampleCount(windowMs);
   const levels = range(0, samples.length, windowSize).map(start =>
@@ -38,15 +35,15 @@ export function trimSilence(samples) {
     firstIndex * windowSize,
     (lastIndex + 1) * windowSize,
   );
-}
+};
 
-export function normalizeLevel(samples) {
+export const normalizeLevel = samples => {
   const gain =
     convertDbToAmplitude(CLIP_SETTINGS.targetRmsDb) / computeRms(samples);
   return samples.map(sample => sample * gain);
-}
+};
 
-export function padWithSilence(samples) {
+export const padWithSilence = samples => {
   const leadingCount = getSampleCount(CLIP_SETTINGS.leadingPadMs);
   const trailingCount = getSampleCount(CLIP_SETTINGS.trailingPadMs);
   const padded = new Float32Array(
@@ -54,10 +51,10 @@ export function padWithSilence(samples) {
   );
   padded.set(samples, leadingCount);
   return padded;
-}
+};
 
-/** Returns the waveform bars: the RMS of equal slices, as integers with the loudest at 100. */
-export function computePeaks(samples) {
+/** Returns the waveform bars: the RMS of equal slices, on the scale of a learner’s recording. */
+export const computeClipPeaks = samples => {
   const sliceSize = samples.length / CLIP_SETTINGS.peakCount;
   const levels = range(CLIP_SETTINGS.peakCount).map(index =>
     computeRms(
@@ -67,6 +64,5 @@ export function computePeaks(samples) {
       ),
     ),
   );
-  const maxLevel = Math.max(...levels);
-  return levels.map(level => Math.round((level / maxLevel) * 100));
-}
+  return computePeaks(levels);
+};

@@ -1,3 +1,5 @@
+import {PEAK_COUNT} from '../../src/domain/peaks';
+
 // Both objects are part of a clip's source hash, so a change here rebuilds the clips.
 
 export const VOICE_SETTINGS = {voice: 'hi', wordsPerMinute: 135, amplitude: 70};
@@ -16,5 +18,5 @@ export const CLIP_SETTINGS = {
   limiterCeilingDb: -3,
   leadingPadMs: 80,
   trailingPadMs: 120,
-  peakCount: 24,
+  peakCount: PEAK_COUNT,
 };

@@ -4,11 +4,9 @@ const POSTPOSITIONS = 'kā kī ke ko se meṅ par pe ne tak'.split(' ');
 const COPULA_FORMS = 'hai haiṅ hūṅ ho thā thī the thīṅ'.split(' ');
 const UNSTRESSED_WORDS = new Set([...POSTPOSITIONS, ...COPULA_FORMS]);
 
-export function isUnstressedWord(romanWord) {
-  return UNSTRESSED_WORDS.has(romanWord);
-}
+export const isUnstressedWord = romanWord => UNSTRESSED_WORDS.has(romanWord);
 
-function listSyllables(segments) {
+const listSyllables = segments => {
   const vowelIndexes = segments.flatMap((segment, index) =>
     segment.isVowel ? [index] : [],
   );
@@ -23,13 +21,13 @@ function listSyllables(segments) {
     const weight = Math.min(MAX_SYLLABLE_WEIGHT, vowelWeight + codaLength);
     return {vowelIndex, isFinal, weight};
   });
-}
+};
 
 /** Returns the index in `segments` of the heaviest syllable's vowel; on a tie, the last non-final one. */
-export function findStressedVowelIndex(segments) {
+export const findStressedVowelIndex = segments => {
   const syllables = listSyllables(segments);
   const maxWeight = Math.max(...syllables.map(({weight}) => weight));
   const heaviest = syllables.filter(({weight}) => weight === maxWeight);
   const stressed = heaviest.findLast(({isFinal}) => !isFinal) ?? heaviest[0];
   return stressed?.vowelIndex;
-}
+};

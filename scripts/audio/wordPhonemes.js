@@ -58,7 +58,7 @@ const PLAIN_STOPS = new Set([
 const VELAR_STOPS = new Set(['k', 'kh', 'g', 'gh']);
 
 /** Finds each e beside h that `hindiWord` does not spell with े or ए. */
-function findFrontedSchwas(segments, hindiWord) {
+const findFrontedSchwas = (segments, hindiWord) => {
   const romanCount = segments.filter(({letters}) => letters === 'e').length;
   const spelledCount = hindiWord.match(/े|ए/g)?.length ?? 0;
   return segments
@@ -69,9 +69,9 @@ function findFrontedSchwas(segments, hindiWord) {
           segments[index + 1]?.letters === 'h'),
     )
     .slice(0, Math.max(0, romanCount - spelledCount));
-}
+};
 
-function parseSegments(romanWord, hindiWord) {
+const parseSegments = (romanWord, hindiWord) => {
   const segments = parseRomanWord(romanWord);
   const frontedSchwas = findFrontedSchwas(segments, hindiWord);
   return segments.map(segment => ({
@@ -80,20 +80,22 @@ function parseSegments(romanWord, hindiWord) {
       ? FRONTED_SCHWA
       : VOWELS[segment.letters]),
   }));
-}
+};
 
-function convertVowel({oral, stressed = oral, nasal, isNasalized}, isStressed) {
+const convertVowel = (
+  {oral, stressed = oral, nasal, isNasalized},
+  isStressed,
+) => {
   // "%" stops espeak-ng from reducing or stressing the vowel.
   return isStressed
     ? `'${isNasalized ? nasal : stressed}`
     : `%${isNasalized ? nasal : oral}`;
-}
+};
 
-function isDoubledStop(first, second) {
-  return PLAIN_STOPS.has(first) && [first, `${first}h`].includes(second);
-}
+const isDoubledStop = (first, second) =>
+  PLAIN_STOPS.has(first) && [first, `${first}h`].includes(second);
 
-function convertConsonant(segments, index, hindiWord) {
+const convertConsonant = (segments, index, hindiWord) => {
   const {letters} = segments[index];
   const nextLetters = segments[index + 1]?.letters;
   // Two stop symbols give two bursts, so a doubled stop is one lengthened symbol.
@@ -108,10 +110,10 @@ function convertConsonant(segments, index, hindiWord) {
   return isDoubledStop(segments[index - 1]?.letters, letters)
     ? [symbol, ':', ...aspiration]
     : [symbol, ...aspiration];
-}
+};
 
 /** Converts one unhyphenated word to espeak-ng symbols. `hindi` resolves what `roman` leaves ambiguous. */
-export function convertWordToPhonemes({hindi, roman, isStressed = true}) {
+export const convertWordToPhonemes = ({hindi, roman, isStressed = true}) => {
   if (Object.hasOwn(phonemeOverrides, roman)) {
     return phonemeOverrides[roman];
   }
@@ -124,4 +126,4 @@ export function convertWordToPhonemes({hindi, roman, isStressed = true}) {
         : convertConsonant(segments, index, hindi),
     )
     .join('|');
-}
+};

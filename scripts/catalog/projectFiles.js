@@ -11,36 +11,35 @@ export const SOURCE_HASHES_PATH = 'scripts/media/sourceHashes.json';
 export const RECORDINGS_DIRECTORY = 'recordings';
 export const MEDIA_DIRECTORY_BY_TIER = {free: 'assets/media', premium: 'media'};
 
-export function getItemsPath({id, kind}) {
-  return `${DATA_DIRECTORY}/${kind}s/${id.replace(`${kind}_`, '')}.json`;
-}
+export const getItemsPath = ({id, kind}) =>
+  `${DATA_DIRECTORY}/${kind}s/${id.replace(`${kind}_`, '')}.json`;
 
 /** Returns `undefined` if the file does not exist. */
-export function readTextFile(rootDirectory, relativePath) {
+export const readTextFile = (rootDirectory, relativePath) => {
   const filePath = path.join(rootDirectory, relativePath);
   return fs.existsSync(filePath)
     ? fs.readFileSync(filePath, 'utf8')
     : undefined;
-}
+};
 
 /** Returns `undefined` if the file does not exist. A syntax error names the file. */
-export function readJsonFile(rootDirectory, relativePath) {
+export const readJsonFile = (rootDirectory, relativePath) => {
   const text = readTextFile(rootDirectory, relativePath);
   try {
     return text === undefined ? undefined : JSON.parse(text);
   } catch (error) {
     throw new Error(`${relativePath}: ${error.message}`, {cause: error});
   }
-}
+};
 
-export function writeProjectFile(rootDirectory, relativePath, content) {
+export const writeProjectFile = (rootDirectory, relativePath, content) => {
   const filePath = path.join(rootDirectory, relativePath);
   fs.mkdirSync(path.dirname(filePath), {recursive: true});
   fs.writeFileSync(filePath, content);
-}
+};
 
 /** Lists the root-relative paths in `directory`, which may not exist. Dotfiles are skipped. */
-export function listProjectFiles(rootDirectory, directory) {
+export const listProjectFiles = (rootDirectory, directory) => {
   const directoryPath = path.join(rootDirectory, directory);
   if (!fs.existsSync(directoryPath)) {
     return [];
@@ -49,4 +48,4 @@ export function listProjectFiles(rootDirectory, directory) {
     .readdirSync(directoryPath)
     .filter(fileName => !fileName.startsWith('.'))
     .map(fileName => `${directory}/${fileName}`);
-}
+};

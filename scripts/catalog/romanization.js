@@ -10,8 +10,8 @@ const SEGMENT_PATTERN = new RegExp(
  * Parses one romanized word into `{letters, isVowel, isNasalized}` segments.
  * Throws on any character outside the romanization scheme.
  */
-export function parseRomanWord(romanWord) {
-  return [...romanWord.matchAll(SEGMENT_PATTERN)].map(({groups}) => {
+export const parseRomanWord = romanWord =>
+  [...romanWord.matchAll(SEGMENT_PATTERN)].map(({groups}) => {
     if (groups.invalid) {
       throw new Error(
         `"${groups.invalid}" in "${romanWord}" is outside the romanization scheme`,
@@ -23,4 +23,3 @@ export function parseRomanWord(romanWord) {
       isNasalized: Boolean(groups.nasalMark),
     };
   });
-}

@@ -1,19 +1,22 @@
 import {z} from 'zod';
 
-const identifier = z.string().regex(/^[a-z0-9_]+$/);
-const text = z.string().trim().min(1);
-const utteranceFields = {hindi: text, roman: text, audioKey: identifier};
-const translatedFields = {...utteranceFields, english: text};
+const identifierSchema = z.string().regex(/^[a-z0-9_]+$/);
+const textSchema = z.string().trim().min(1);
+const utteranceFields = {
+  hindi: textSchema,
+  roman: textSchema,
+  audioKey: identifierSchema,
+};
+const translatedFields = {...utteranceFields, english: textSchema};
 
 const itemFields = {
   ...translatedFields,
-  id: identifier,
-  categoryId: identifier,
+  id: identifierSchema,
+  categoryId: identifierSchema,
   order: z.int(),
-  formality: z.literal('casual').optional(),
-  note: text.optional(),
-  synonymGroup: identifier.optional(),
-  searchKeywords: z.array(text).min(1).optional(),
+  note: textSchema.optional(),
+  synonymGroup: identifierSchema.optional(),
+  searchKeywords: z.array(textSchema).min(1).optional(),
 };
 
 const variantSchema = z.strictObject(utteranceFields);
@@ -21,7 +24,8 @@ const variantSchema = z.strictObject(utteranceFields);
 const phraseSchema = z
   .strictObject({
     ...itemFields,
-    gloss: z.array(text),
+    gloss: z.array(textSchema),
+    formality: z.literal('casual').optional(),
     femaleSpeakerVariant: variantSchema.optional(),
     femaleListenerVariant: variantSchema.optional(),
   })
@@ -40,7 +44,7 @@ const phraseSchema = z
 const wordSchema = z
   .strictObject({
     ...itemFields,
-    imageKey: identifier,
+    imageKey: identifierSchema,
     partOfSpeech: z.enum(['noun', 'verb', 'adjective', 'adverb', 'number']),
     gender: z.enum(['masculine', 'feminine']).optional(),
     isGeneralTerm: z.literal(true).optional(),
@@ -48,8 +52,8 @@ const wordSchema = z
       .array(
         z.strictObject({
           ...translatedFields,
-          id: identifier,
-          wordId: identifier,
+          id: identifierSchema,
+          wordId: identifierSchema,
         }),
       )
       .length(2),
@@ -62,25 +66,29 @@ const wordSchema = z
 export const ITEM_SCHEMA_BY_KIND = {phrase: phraseSchema, word: wordSchema};
 
 export const categorySchema = z.object({
-  id: identifier,
+  id: identifierSchema,
   kind: z.enum(['phrase', 'word']),
-  name: text,
-  iconKey: identifier,
+  name: textSchema,
+  iconKey: identifierSchema,
   order: z.int(),
   tier: z.enum(['free', 'premium']),
   itemCount: z.int(),
 });
 
-const sectionFields = {id: identifier, name: text, description: text};
+const sectionFields = {
+  id: identifierSchema,
+  name: textSchema,
+  description: textSchema,
+};
 const soundWordSchema = z.strictObject(translatedFields);
 const letterSchema = z.strictObject({
   ...utteranceFields,
-  id: identifier,
-  tip: text,
+  id: identifierSchema,
+  tip: textSchema,
   example: soundWordSchema,
 });
 const pairSchema = z.strictObject({
-  id: identifier,
+  id: identifierSchema,
   first: soundWordSchema,
   second: soundWordSchema,
 });

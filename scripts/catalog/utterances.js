@@ -6,7 +6,7 @@ const VARIANT_LABEL_BY_FIELD = {
 };
 
 /** Lists a phrase with its variant, or a word with its examples. */
-export function listItemUtterances(item) {
+export const listItemUtterances = item => {
   const variants = Object.entries(VARIANT_LABEL_BY_FIELD)
     .filter(([field]) => item[field])
     .map(([field, label]) => ({
@@ -15,9 +15,9 @@ export function listItemUtterances(item) {
       gloss: item.gloss,
     }));
   return [item, ...variants, ...(item.examples ?? [])];
-}
+};
 
-export function listSoundUtterances({groups, contrasts}) {
+export const listSoundUtterances = ({groups, contrasts}) => {
   const letters = groups.flatMap(group => group.letters);
   const pairs = contrasts.flatMap(contrast => contrast.pairs);
   return [
@@ -27,15 +27,12 @@ export function listSoundUtterances({groups, contrasts}) {
     ]),
     ...pairs.flatMap(pair => [pair.first, pair.second]),
   ];
-}
+};
 
-export function listItems({categories}) {
-  return categories.flatMap(category => category.items);
-}
+export const listItems = ({categories}) =>
+  categories.flatMap(category => category.items);
 
-export function listUtterances(catalog) {
-  return [
-    ...listItems(catalog).flatMap(listItemUtterances),
-    ...listSoundUtterances(catalog.sounds),
-  ];
-}
+export const listUtterances = catalog => [
+  ...listItems(catalog).flatMap(listItemUtterances),
+  ...listSoundUtterances(catalog.sounds),
+];

@@ -26,11 +26,11 @@ const RULES = [
 ];
 
 /** Returns every error message for the catalog of `project`, which is `{rootDirectory, pictures}`. */
-export function validateCatalog(project) {
+export const validateCatalog = project => {
   const catalog = loadCatalog(project.rootDirectory);
   // The other rules read fields without guards, so they need a valid schema.
   const fieldErrors = checkFields(catalog);
   return fieldErrors.length > 0
     ? fieldErrors
     : RULES.flatMap(checkRule => checkRule(catalog, project));
-}
+};

@@ -14,7 +14,7 @@ const DEFINITIONS = `<defs>
 const TILE_PATH =
   'M34 0H66C87 0 100 13 100 34V66C100 87 87 100 66 100H6Q0 100 0 94V34C0 13 13 0 34 0Z';
 
-function createLogo({scale, outlineWidth = 0}) {
+const createLogo = ({scale, outlineWidth = 0}) => {
   const syllable = createTextPath({
     text: 'बो',
     script: 'devanagari',
@@ -27,13 +27,12 @@ function createLogo({scale, outlineWidth = 0}) {
     <path d="${TILE_PATH}" fill="url(#tile)" stroke="#FFFFFF" stroke-width="${outlineWidth}" filter="url(#shadow)"/>
     <g filter="url(#shadow)">${syllable}</g>
   </g>`;
-}
+};
 
-function rasterizeIcon(markup) {
-  return sharp(Buffer.from(createSvgDocument(markup, ICON_SIZE)));
-}
+const rasterizeIcon = markup =>
+  sharp(Buffer.from(createSvgDocument(markup, ICON_SIZE)));
 
-export async function writeAppIcons(outputDirectory) {
+export const writeAppIcons = async outputDirectory => {
   const background = '<rect width="100" height="100" fill="url(#background)"/>';
   // App Store Connect rejects an icon that has an alpha channel.
   await rasterizeIcon(background + createLogo({scale: 0.74}))
@@ -47,4 +46,4 @@ export async function writeAppIcons(outputDirectory) {
   await rasterizeIcon(createLogo({scale: 0.68})).toFile(
     path.join(outputDirectory, 'splash-icon.png'),
   );
-}
+};

@@ -12,11 +12,11 @@ const loadEmojiSet = once(() =>
 );
 
 /** Returns a Fluent Emoji as SVG, in the medium skin tone if it has one. */
-export function getEmojiSvg(name) {
+export const getEmojiSvg = name => {
   const {icons, width, height} = loadEmojiSet();
   const icon = icons[`${name}-medium`] ?? icons[name];
   if (!icon) {
     throw new Error(`Unknown Fluent Emoji name "${name}"`);
   }
   return `<svg viewBox="0 0 ${icon.width ?? width} ${icon.height ?? height}">${icon.body}</svg>`;
-}
+};

@@ -16,7 +16,7 @@ const loadFont = memoize(script =>
  * Returns `text` as SVG outlines whose bounding box is centered on (x, y), so
  * that rendering does not depend on system fonts.
  */
-export function createTextPath({text, x, y, size, color, script = 'latin'}) {
+export const createTextPath = ({text, x, y, size, color, script = 'latin'}) => {
   const font = loadFont(script);
   const {glyphs, positions, bbox} = font.layout(text);
   const scale = size / font.unitsPerEm;
@@ -32,4 +32,4 @@ export function createTextPath({text, x, y, size, color, script = 'latin'}) {
   }
   // The y axis of a font points up, hence the negative scale.
   return `<g fill="${color}" transform="translate(${x} ${y}) scale(${scale} ${-scale}) translate(${-centerX} ${-centerY})">${paths}</g>`;
-}
+};

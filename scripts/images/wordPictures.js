@@ -19,7 +19,7 @@ const loadRecipes = once(() => {
   return Object.assign({}, ...topicRecipes);
 });
 
-function composePicture(imageKey) {
+const composePicture = imageKey => {
   const recipe = loadRecipes()[imageKey];
   if (!recipe) {
     throw new Error(
@@ -27,14 +27,12 @@ function composePicture(imageKey) {
     );
   }
   return composeLayers(recipe.layers);
-}
+};
 
 /** Returns every input of `renderPicture(imageKey)`, for staleness checks. */
-export function getPictureSource(imageKey) {
-  return JSON.stringify(PICTURE_FORMAT) + composePicture(imageKey);
-}
+export const getPictureSource = imageKey =>
+  JSON.stringify(PICTURE_FORMAT) + composePicture(imageKey);
 
 /** Resolves to the picture as a WebP buffer with a transparent background. */
-export async function renderPicture(imageKey) {
-  return renderWebp(composePicture(imageKey), PICTURE_FORMAT);
-}
+export const renderPicture = async imageKey =>
+  renderWebp(composePicture(imageKey), PICTURE_FORMAT);

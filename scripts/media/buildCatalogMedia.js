@@ -14,15 +14,15 @@ import {
   listTargets,
 } from './targets';
 
-function checkCategoryIds(catalog, categoryIds) {
+const checkCategoryIds = (catalog, categoryIds) => {
   const knownIds = [...catalog.categories, SOUNDS_CATEGORY].map(({id}) => id);
   return difference(categoryIds, knownIds).map(
     id => `${id}: unknown category id`,
   );
-}
+};
 
 /** Builds `target` if it is out of date, and records it in `state`. Resolves to whether it was built. */
-async function updateTarget(project, state, target) {
+const updateTarget = async (project, state, target) => {
   const {rootDirectory} = project;
   const source = resolveSource(project, target);
   if (
@@ -39,10 +39,10 @@ async function updateTarget(project, state, target) {
   };
   state.sourceHashes[target.key] = source.hash;
   return true;
-}
+};
 
 /** One failed target does not stop the others, so a run reports every error and keeps its work. */
-async function updateTargets(project, state, targets) {
+const updateTargets = async (project, state, targets) => {
   const builtKeys = [];
   const errors = [];
   const queue = new PQueue({concurrency: os.availableParallelism()});
@@ -58,14 +58,14 @@ async function updateTargets(project, state, targets) {
     }),
   );
   return {builtKeys, errors};
-}
+};
 
 /**
  * Builds the out-of-date media of `categoryIds` (every category if empty) and
  * removes orphaned files. `project` is `{rootDirectory, pictures}`, where
  * `pictures` has `getPictureSource` and `renderPicture`.
  */
-export async function buildCatalogMedia(project, categoryIds = []) {
+export const buildCatalogMedia = async (project, categoryIds = []) => {
   const {rootDirectory} = project;
   const catalog = loadCatalog(rootDirectory);
   const targets = listTargets(catalog);
@@ -94,4 +94,4 @@ export async function buildCatalogMedia(project, categoryIds = []) {
   }
   writeBuildState(rootDirectory, state, targets);
   return {builtKeys, removedPaths, errors};
-}
+};

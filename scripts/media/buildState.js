@@ -11,15 +11,18 @@ import {
 import {computeMd5} from './sources';
 
 /** Reads what the last build recorded: `{manifest, sourceHashes}`, both by media key. */
-export function readBuildState(rootDirectory) {
-  return {
-    manifest: readJsonFile(rootDirectory, MANIFEST_PATH) ?? {},
-    sourceHashes: readJsonFile(rootDirectory, SOURCE_HASHES_PATH) ?? {},
-  };
-}
+export const readBuildState = rootDirectory => ({
+  manifest: readJsonFile(rootDirectory, MANIFEST_PATH) ?? {},
+  sourceHashes: readJsonFile(rootDirectory, SOURCE_HASHES_PATH) ?? {},
+});
 
 /** Returns why `target` needs a build, or `undefined` if it is up to date. */
-export function getRebuildReason({rootDirectory, state, target, sourceHash}) {
+export const getRebuildReason = ({
+  rootDirectory,
+  state,
+  target,
+  sourceHash,
+}) => {
   const filePath = path.join(rootDirectory, target.filePath);
   const manifestEntry = state.manifest[target.key];
   if (!fs.existsSync(filePath)) {
@@ -39,17 +42,17 @@ export function getRebuildReason({rootDirectory, state, target, sourceHash}) {
     return 'differs from its manifest entry';
   }
   return undefined;
-}
+};
 
 /** Formats one key per line, so that a rebuilt file is a one-line diff. */
-function formatJsonEntries(targets, valuesByKey) {
+const formatJsonEntries = (targets, valuesByKey) => {
   const lines = sortBy(targets, ['key']).map(
     ({key}) => `  "${key}": ${JSON.stringify(valuesByKey[key])}`,
   );
   return `{\n${lines.join(',\n')}\n}\n`;
-}
+};
 
-export function formatBundledMediaModule(targets) {
+export const formatBundledMediaModule = targets => {
   const lines = sortBy(targets, ['key'])
     .filter(({tier}) => tier === 'free')
     .map(({key, filePath}) => `  ${key}: require('../../${filePath}'),`);
@@ -59,10 +62,10 @@ export function formatBundledMediaModule(targets) {
     ...lines,
     '};\n',
   ].join('\n');
-}
+};
 
 /** Writes the generated files for the built `targets`. Any other key in `state` is dropped. */
-export function writeBuildState(rootDirectory, state, targets) {
+export const writeBuildState = (rootDirectory, state, targets) => {
   const builtTargets = targets.filter(
     ({key, filePath}) =>
       state.manifest[key] &&
@@ -77,4 +80,4 @@ export function writeBuildState(rootDirectory, state, targets) {
   for (const [filePath, content] of Object.entries(contentByPath)) {
     writeProjectFile(rootDirectory, filePath, content);
   }
-}
+};

@@ -6,20 +6,17 @@ import {renderRecordedClip, renderSynthesizedClip} from '../audio/renderClip';
 import {CLIP_SETTINGS, VOICE_SETTINGS} from '../audio/settings';
 import {getRecordingPath} from './targets';
 
-export function computeMd5(content) {
-  return createHash('md5').update(content).digest('hex');
-}
+export const computeMd5 = content =>
+  createHash('md5').update(content).digest('hex');
 
-function hashInputs(...inputs) {
-  return computeMd5(JSON.stringify(inputs));
-}
+const hashInputs = (...inputs) => computeMd5(JSON.stringify(inputs));
 
 /**
  * Returns `{hash, render}` for `target`. `hash` covers everything that the file
  * is made from, and needs neither espeak-ng nor ffmpeg. `render` resolves to
  * the file's `content` and its extra manifest fields.
  */
-export function resolveSource({rootDirectory, pictures}, {key, utterance}) {
+export const resolveSource = ({rootDirectory, pictures}, {key, utterance}) => {
   if (!utterance) {
     return {
       hash: computeMd5(pictures.getPictureSource(key)),
@@ -41,4 +38,4 @@ export function resolveSource({rootDirectory, pictures}, {key, utterance}) {
     hash: hashInputs(CLIP_SETTINGS, VOICE_SETTINGS, phonemes),
     render: () => renderSynthesizedClip(phonemes),
   };
-}
+};

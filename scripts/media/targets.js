@@ -11,54 +11,45 @@ import {listItemUtterances, listSoundUtterances} from '../catalog/utterances';
 /** The Sounds screen is not a catalog category, but its clips build like a free one. */
 export const SOUNDS_CATEGORY = {id: 'sounds', tier: 'free'};
 
-function createTarget({id, tier}, key, extension) {
+const createTarget = ({id, tier}, key, extension) => {
   const filePath = `${MEDIA_DIRECTORY_BY_TIER[tier]}/${key}.${extension}`;
   return {key, filePath, categoryId: id, tier};
-}
+};
 
-function createClipTargets(category, utterances) {
-  return utterances.map(utterance => ({
+const createClipTargets = (category, utterances) =>
+  utterances.map(utterance => ({
     ...createTarget(category, utterance.audioKey, 'mp3'),
     utterance,
   }));
-}
 
-function createPictureTargets(category) {
-  return category.items
+const createPictureTargets = category =>
+  category.items
     .filter(item => item.imageKey)
     .map(item => createTarget(category, item.imageKey, 'webp'));
-}
 
-export function listTargets({categories, sounds}) {
-  return [
-    ...categories.flatMap(category => [
-      ...createClipTargets(
-        category,
-        category.items.flatMap(listItemUtterances),
-      ),
-      ...createPictureTargets(category),
-    ]),
-    ...createClipTargets(SOUNDS_CATEGORY, listSoundUtterances(sounds)),
-  ];
-}
+export const listTargets = ({categories, sounds}) => [
+  ...categories.flatMap(category => [
+    ...createClipTargets(category, category.items.flatMap(listItemUtterances)),
+    ...createPictureTargets(category),
+  ]),
+  ...createClipTargets(SOUNDS_CATEGORY, listSoundUtterances(sounds)),
+];
 
 /** Lists the files in the media directories that belong to none of `targets`. */
-export function listOrphanedFiles(rootDirectory, targets) {
-  return difference(
+export const listOrphanedFiles = (rootDirectory, targets) =>
+  difference(
     Object.values(MEDIA_DIRECTORY_BY_TIER).flatMap(directory =>
       listProjectFiles(rootDirectory, directory),
     ),
     targets.map(target => target.filePath),
   );
-}
 
-export function getRecordingPath(audioKey) {
-  return `${RECORDINGS_DIRECTORY}/${audioKey}.wav`;
-}
+export const getRecordingPath = audioKey =>
+  `${RECORDINGS_DIRECTORY}/${audioKey}.wav`;
 
 /** Returns an error message for each recording that replaces none of `targets`. */
-export function checkRecordingNames(rootDirectory, targets) {
-  return difference(
+export const checkRecordingNames = (rootDirectory, targets) =>
+  difference(
     listProjectFiles(rootDirectory, RECORDINGS_DIRECTORY),
     targets
       .filter(target => target.utterance)
@@ -67,4 +58,3 @@ export function checkRecordingNames(rootDirectory, targets) {
     filePath =>
       `${filePath}: unknown audioKey, expected <audioKey>.wav with a key from the recording script`,
   );
-}

@@ -1,9 +1,7 @@
 // Lets tests run the media build without espeak-ng and ffmpeg.
-export async function renderSynthesizedClip(phonemes) {
-  return {
-    content: Buffer.from(phonemes),
-    durationMs: 500,
-    peaks: [0, 100, 0],
-    isSynthesized: true,
-  };
-}
+export const renderSynthesizedClip = async phonemes => ({
+  content: Buffer.from(phonemes),
+  durationMs: 500,
+  peaks: [0, 100, 0],
+  isSynthesized: true,
+});

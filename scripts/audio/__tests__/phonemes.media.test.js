@@ -10,14 +10,13 @@ import {convertToPhonemes} from '../phonemes';
 const {categories, sounds} = loadCatalog(path.resolve(__dirname, '../../..'));
 
 /** Splits phonemes into words, ignoring espeak-ng's allophones: a tapped r (*), a glide (;) and a shortened i:. */
-function splitPhonemeWords(phonemes) {
-  return phonemes
+const splitPhonemeWords = phonemes =>
+  phonemes
     .replace(/\[\[|\]\][,.?!]|[|%;]/g, '')
     .replaceAll('*', 'r')
     .replaceAll('i:', 'i')
     .trim()
     .split(/\s+/);
-}
 
 // espeak-ng exits 0 after truncating a word at an unknown symbol.
 test.each([
@@ -25,7 +24,7 @@ test.each([
   ['sounds', listSoundUtterances(sounds)],
 ])(
   'espeak-ng keeps every symbol and stress mark in %s',
-  async (_id, utterances) => {
+  async (_, utterances) => {
     const phonemes = utterances.map(convertToPhonemes).join('\n\n');
 
     const output = await runEspeak(phonemes, ['-q', '-x']);

@@ -13,11 +13,11 @@ const PHRASE = {hindi: 'आप कैसे हैं?', roman: 'āp kaise hai�
 const renderUtterance = utterance =>
   renderSynthesizedClip(convertToPhonemes(utterance));
 
-async function measureUtterance(utterance) {
+const measureUtterance = async utterance => {
   const filePath = path.join(project.rootDirectory, 'clip.mp3');
   fs.writeFileSync(filePath, (await renderUtterance(utterance)).content);
   return measureLevels(filePath);
-}
+};
 
 test.each(sounds.contrasts.flatMap(({pairs}) => pairs))(
   '$first.hindi and $second.hindi produce different audio',

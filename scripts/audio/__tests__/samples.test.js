@@ -1,5 +1,5 @@
 import {
-  computePeaks,
+  computeClipPeaks,
   computeRms,
   convertDbToAmplitude,
   getDurationMs,
@@ -10,20 +10,19 @@ import {
 import {CLIP_SETTINGS} from '../settings';
 
 /** Returns one second of constant samples for each of `amplitudes`. */
-function createSamples(amplitudes) {
-  return Float32Array.from(
+const createSamples = amplitudes =>
+  Float32Array.from(
     amplitudes.flatMap(amplitude =>
       Array(CLIP_SETTINGS.sampleRate).fill(amplitude),
     ),
   );
-}
 
 describe('trimSilence', () => {
   test.each([
     ['removes silence at both ends', [0, 0.5, 0], 1],
     ['removes low-level noise at both ends', [0.001, 0.5, 0.001], 1],
     ['keeps a pause between words', [0.5, 0, 0.5], 3],
-  ])('%s', (_description, amplitudes, expectedSeconds) => {
+  ])('%s', (_, amplitudes, expectedSeconds) => {
     const trimmed = trimSilence(createSamples(amplitudes));
 
     expect(getDurationMs(trimmed) / 1000).toBeCloseTo(expectedSeconds, 1);
@@ -32,7 +31,7 @@ describe('trimSilence', () => {
   test.each([
     ['no samples', []],
     ['only low-level noise', [0.001]],
-  ])('throws on %s', (_description, amplitudes) => {
+  ])('throws on %s', (_, amplitudes) => {
     expect(() => trimSilence(createSamples(amplitudes))).toThrow('silent');
   });
 });
@@ -48,8 +47,8 @@ test('padWithSilence adds 200 ms', () => {
   expect(getDurationMs(padWithSilence(createSamples([0.5])))).toBe(1200);
 });
 
-test('computePeaks returns 24 levels relative to the loudest', () => {
-  expect(computePeaks(createSamples([0, 0.4, 0.1]))).toEqual(
+test('computeClipPeaks returns 24 levels relative to the loudest', () => {
+  expect(computeClipPeaks(createSamples([0, 0.4, 0.1]))).toEqual(
     [0, 100, 25].flatMap(level => Array(8).fill(level)),
   );
 });

@@ -38,7 +38,7 @@ test.each([
   ['keeps a spelled e beside h long', 'चेहरा', 'chehrā', "c|'e:|H|r|%a:"],
   ['reads aī as two vowels', 'गई', 'gaī', "g|%@|'i:"],
   ['applies an override', 'भैया', 'bhaiyā', "b|H|'V|j|j|%a:"],
-])('%s', (_description, hindi, roman, expectedPhonemes) => {
+])('%s', (_, hindi, roman, expectedPhonemes) => {
   expect(convertWordToPhonemes({hindi, roman})).toBe(expectedPhonemes);
 });
 

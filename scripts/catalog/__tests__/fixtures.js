@@ -8,30 +8,29 @@ import {
   writeProjectFile,
 } from '../projectFiles';
 
-export function createPhrase({id = 'phrase_greetings_01', ...overrides} = {}) {
-  return {
-    id,
-    categoryId: 'phrase_greetings',
-    hindi: 'आप कैसे हैं?',
-    roman: 'āp kaise haiṅ?',
-    english: 'How are you?',
-    gloss: ['you', 'how', 'are'],
-    audioKey: id,
-    order: 1,
-    ...overrides,
-  };
-}
+export const createPhrase = ({
+  id = 'phrase_greetings_01',
+  ...overrides
+} = {}) => ({
+  id,
+  categoryId: 'phrase_greetings',
+  hindi: 'आप कैसे हैं?',
+  roman: 'āp kaise haiṅ?',
+  english: 'How are you?',
+  gloss: ['you', 'how', 'are'],
+  audioKey: id,
+  order: 1,
+  ...overrides,
+});
 
-export function createVariant(overrides) {
-  return {
-    hindi: 'आप कैसी हैं?',
-    roman: 'āp kaisī haiṅ?',
-    audioKey: 'phrase_greetings_01_female',
-    ...overrides,
-  };
-}
+export const createVariant = overrides => ({
+  hindi: 'आप कैसी हैं?',
+  roman: 'āp kaisī haiṅ?',
+  audioKey: 'phrase_greetings_01_female',
+  ...overrides,
+});
 
-export function createWord({id = 'word_colors_01', ...overrides} = {}) {
+export const createWord = ({id = 'word_colors_01', ...overrides} = {}) => {
   const sentences = [
     {hindi: 'सेब लाल है।', roman: 'seb lāl hai.', english: 'The apple is red.'},
     {hindi: 'लाल बस लो।', roman: 'lāl bas lo.', english: 'Take the red bus.'},
@@ -54,9 +53,9 @@ export function createWord({id = 'word_colors_01', ...overrides} = {}) {
     })),
     ...overrides,
   };
-}
+};
 
-function createCategory(id, tier, items) {
+const createCategory = (id, tier, items) => {
   const [kind, name] = id.split('_');
   return {
     id,
@@ -68,31 +67,27 @@ function createCategory(id, tier, items) {
     itemCount: items.length,
     items,
   };
-}
+};
 
 /** Returns a catalog with one free phrase category and one premium word category. */
-export function createCatalog({
+export const createCatalog = ({
   phrases = [createPhrase()],
   words = [createWord()],
-} = {}) {
-  return {
-    categories: [
-      createCategory('phrase_greetings', 'free', phrases),
-      createCategory('word_colors', 'premium', words),
-    ],
-    sounds: {groups: [], contrasts: []},
-  };
-}
+} = {}) => ({
+  categories: [
+    createCategory('phrase_greetings', 'free', phrases),
+    createCategory('word_colors', 'premium', words),
+  ],
+  sounds: {groups: [], contrasts: []},
+});
 
-export function createCatalogWithPhrase(overrides) {
-  return createCatalog({phrases: [createPhrase(overrides)], words: []});
-}
+export const createCatalogWithPhrase = overrides =>
+  createCatalog({phrases: [createPhrase(overrides)], words: []});
 
-export function createCatalogWithWord(overrides) {
-  return createCatalog({phrases: [], words: [createWord(overrides)]});
-}
+export const createCatalogWithWord = overrides =>
+  createCatalog({phrases: [], words: [createWord(overrides)]});
 
-export function writeCatalog({rootDirectory}, {categories, sounds}) {
+export const writeCatalog = ({rootDirectory}, {categories, sounds}) => {
   const writeJson = (filePath, value) =>
     writeProjectFile(rootDirectory, filePath, JSON.stringify(value));
   writeJson(CATEGORIES_PATH, categories);
@@ -100,10 +95,10 @@ export function writeCatalog({rootDirectory}, {categories, sounds}) {
   for (const category of categories) {
     writeJson(getItemsPath(category), category.items);
   }
-}
+};
 
 /** Returns a project whose `rootDirectory` is a new temporary directory in each test. */
-export function setUpTemporaryProject() {
+export const setUpTemporaryProject = () => {
   const project = {};
   beforeEach(() => {
     project.rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'boliye-'));
@@ -114,4 +109,4 @@ export function setUpTemporaryProject() {
   });
   afterEach(() => fs.rmSync(project.rootDirectory, {recursive: true}));
   return project;
-}
+};

@@ -3,11 +3,9 @@ import {listUtterances} from '../utterances';
 import {checkValue} from './checkValue';
 
 /** Reduces `text` to its separators: "hāṅ, ṭhīk hai." becomes "_, _ _.". */
-function getPunctuationPattern(text) {
-  return text.replace(/[^ ,.।?!-]+/g, '_');
-}
+const getPunctuationPattern = text => text.replace(/[^ ,.।?!-]+/g, '_');
 
-function checkUtterance({audioKey, hindi, roman, gloss}) {
+const checkUtterance = ({audioKey, hindi, roman, gloss}) => {
   const wordCount = splitWords(hindi).length;
   const countErrors = [
     ...checkValue(
@@ -27,9 +25,8 @@ function checkUtterance({audioKey, hindi, roman, gloss}) {
     getPunctuationPattern(roman),
     getPunctuationPattern(hindi).replaceAll('।', '.'),
   );
-}
+};
 
 /** Checks that `hindi`, `roman` and `gloss` line up word by word. */
-export function checkAlignment(catalog) {
-  return listUtterances(catalog).flatMap(checkUtterance);
-}
+export const checkAlignment = catalog =>
+  listUtterances(catalog).flatMap(checkUtterance);

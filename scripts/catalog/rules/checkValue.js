@@ -1,8 +1,7 @@
 /** Like every check, returns an array of error messages that is empty on success. */
-export function checkValue(label, actual, expected) {
-  return actual === expected
+export const checkValue = (label, actual, expected) =>
+  actual === expected
     ? []
     : [
         `${label}: expected ${JSON.stringify(expected)}, found ${JSON.stringify(actual)}`,
       ];
-}

@@ -12,8 +12,8 @@ const FREE_CATEGORY_IDS = [
   'word_friends',
 ];
 
-export function checkCounts(catalog) {
-  return EXPECTED_COUNTS.flatMap(({kind, categoryCount, itemCount}) => {
+export const checkCounts = catalog =>
+  EXPECTED_COUNTS.flatMap(({kind, categoryCount, itemCount}) => {
     const categories = catalog.categories.filter(
       category => category.kind === kind,
     );
@@ -34,9 +34,8 @@ export function checkCounts(catalog) {
       ]),
     ];
   });
-}
 
-export function checkTiers({categories}) {
+export const checkTiers = ({categories}) => {
   const tierById = new Map(categories.map(({id, tier}) => [id, tier]));
   // The union also reports a free category that was removed or renamed.
   return union(FREE_CATEGORY_IDS, [...tierById.keys()]).flatMap(id =>
@@ -46,4 +45,4 @@ export function checkTiers({categories}) {
       FREE_CATEGORY_IDS.includes(id) ? 'free' : 'premium',
     ),
   );
-}
+};

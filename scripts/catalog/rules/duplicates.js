@@ -1,12 +1,10 @@
 import {splitWords} from '../../../src/domain/words';
 import {listItemUtterances, listItems, listUtterances} from '../utterances';
 
-function getLabel(record) {
-  return record.id ?? record.audioKey;
-}
+const getLabel = record => record.id ?? record.audioKey;
 
 /** Reports each record whose `getValue` result equals that of an earlier one. */
-function checkUnique(records, field, getValue = record => record[field]) {
+const checkUnique = (records, field, getValue = record => record[field]) => {
   const firstRecordByValue = new Map();
   const errors = [];
   for (const record of records) {
@@ -21,9 +19,9 @@ function checkUnique(records, field, getValue = record => record[field]) {
     }
   }
   return errors;
-}
+};
 
-export function checkDuplicateIds(catalog) {
+export const checkDuplicateIds = catalog => {
   const items = listItems(catalog);
   const words = items.filter(item => item.imageKey);
   const examples = words.flatMap(word => word.examples);
@@ -32,9 +30,9 @@ export function checkDuplicateIds(catalog) {
     ...checkUnique(listUtterances(catalog), 'audioKey'),
     ...checkUnique(words, 'imageKey'),
   ];
-}
+};
 
-export function checkDuplicateText(catalog) {
+export const checkDuplicateText = catalog => {
   const utterances = listItems(catalog).flatMap(listItemUtterances);
   return [
     ...checkUnique(utterances, 'hindi', ({hindi}) =>
@@ -43,9 +41,9 @@ export function checkDuplicateText(catalog) {
     // Quiz options come from one category, so only there must the English differ.
     ...catalog.categories.flatMap(({items}) => checkUnique(items, 'english')),
   ];
-}
+};
 
-export function checkDuplicatePictures(catalog, manifest) {
+export const checkDuplicatePictures = (catalog, manifest) => {
   const words = listItems(catalog).filter(({imageKey}) => manifest[imageKey]);
   return checkUnique(words, 'imageKey', ({imageKey}) => manifest[imageKey].md5);
-}
+};

@@ -1,16 +1,16 @@
 import {ITEM_SCHEMA_BY_KIND, categorySchema, soundsSchema} from '../schemas';
 import {checkValue} from './checkValue';
 
-function checkSchema(label, schema, record) {
+const checkSchema = (label, schema, record) => {
   const {error} = schema.safeParse(record, {
     error: issue => (issue.input === undefined ? 'is missing' : undefined),
   });
   return (error?.issues ?? []).map(
     issue => `${[label, ...issue.path].join('.')}: ${issue.message}`,
   );
-}
+};
 
-function checkCategoryFields(category) {
+const checkCategoryFields = category => {
   const errors = checkSchema(category.id, categorySchema, category);
   if (errors.length > 0) {
     return errors;
@@ -22,18 +22,16 @@ function checkCategoryFields(category) {
       item,
     ),
   );
-}
+};
 
-export function checkFields({categories, sounds}) {
-  return [
-    ...categories.flatMap(checkCategoryFields),
-    ...checkSchema('sounds', soundsSchema, sounds),
-  ];
-}
+export const checkFields = ({categories, sounds}) => [
+  ...categories.flatMap(checkCategoryFields),
+  ...checkSchema('sounds', soundsSchema, sounds),
+];
 
 /** Checks the fields that repeat an item's position: its parent id and its order. */
-export function checkReferences({categories}) {
-  return categories.flatMap(category =>
+export const checkReferences = ({categories}) =>
+  categories.flatMap(category =>
     category.items.flatMap((item, index) => [
       ...checkValue(`${item.id}.categoryId`, item.categoryId, category.id),
       ...checkValue(`${item.id}.order`, item.order, index + 1),
@@ -42,4 +40,3 @@ export function checkReferences({categories}) {
       ),
     ]),
   );
-}

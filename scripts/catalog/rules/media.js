@@ -17,7 +17,7 @@ import {
 } from '../projectFiles';
 import {checkDuplicatePictures} from './duplicates';
 
-function checkTarget(project, state, target) {
+const checkTarget = (project, state, target) => {
   const label = `${target.key} (${target.utterance ? 'audioKey' : 'imageKey'})`;
   try {
     const reason = getRebuildReason({
@@ -30,9 +30,9 @@ function checkTarget(project, state, target) {
   } catch (error) {
     return [`${label}: ${error.message}`];
   }
-}
+};
 
-function checkBundledMediaModule(rootDirectory, targets) {
+const checkBundledMediaModule = (rootDirectory, targets) => {
   const source = readTextFile(rootDirectory, BUNDLED_MEDIA_MODULE_PATH);
   // Git may check the file out with CRLF line endings.
   return source?.replaceAll('\r\n', '\n') === formatBundledMediaModule(targets)
@@ -40,9 +40,9 @@ function checkBundledMediaModule(rootDirectory, targets) {
     : [
         `${BUNDLED_MEDIA_MODULE_PATH}: does not list exactly the free tier's media`,
       ];
-}
+};
 
-export function checkMedia(catalog, project) {
+export const checkMedia = (catalog, project) => {
   const {rootDirectory} = project;
   const state = readBuildState(rootDirectory);
   const targets = listTargets(catalog);
@@ -60,4 +60,4 @@ export function checkMedia(catalog, project) {
     ...checkRecordingNames(rootDirectory, targets),
     ...checkDuplicatePictures(catalog, state.manifest),
   ];
-}
+};

@@ -4,8 +4,8 @@ import {
   isItemEligible,
 } from '../../../src/domain/quizTypes';
 
-export function checkQuizEligibility({categories}) {
-  return categories.flatMap(({id, kind, items}) =>
+export const checkQuizEligibility = ({categories}) =>
+  categories.flatMap(({id, kind, items}) =>
     getQuizTypesForKind(kind).flatMap(quizType => {
       const eligibleCount = items.filter(item =>
         isItemEligible({...item, kind}, quizType),
@@ -17,4 +17,3 @@ export function checkQuizEligibility({categories}) {
         : [];
     }),
   );
-}

@@ -3,12 +3,11 @@ import {splitWords} from '../../../src/domain/words';
 import {parseRomanWord} from '../romanization';
 import {listUtterances} from '../utterances';
 
-function splitCompounds(text) {
-  return splitWords(text).flatMap(word => word.split('-'));
-}
+const splitCompounds = text =>
+  splitWords(text).flatMap(word => word.split('-'));
 
-export function checkRomanizationScheme(catalog) {
-  return listUtterances(catalog).flatMap(({audioKey, roman}) => {
+export const checkRomanizationScheme = catalog =>
+  listUtterances(catalog).flatMap(({audioKey, roman}) => {
     try {
       splitCompounds(roman).forEach(parseRomanWord);
       return [];
@@ -16,9 +15,8 @@ export function checkRomanizationScheme(catalog) {
       return [`${audioKey}.roman: ${error.message}`];
     }
   });
-}
 
-function listOccurrences({audioKey, hindi, roman}) {
+const listOccurrences = ({audioKey, hindi, roman}) => {
   const hindiWords = splitCompounds(hindi);
   const romanWords = splitCompounds(roman);
   // checkAlignment reports unequal counts. Pairing them would add false errors.
@@ -30,10 +28,10 @@ function listOccurrences({audioKey, hindi, roman}) {
     hindiWord,
     romanWord,
   }));
-}
+};
 
 /** Reports the `occurrences` of one Hindi word that differ from its most frequent romanization. */
-function checkOccurrences(occurrences) {
+const checkOccurrences = occurrences => {
   const groups = Object.values(
     groupBy(occurrences, ({romanWord}) => romanWord),
   );
@@ -44,11 +42,11 @@ function checkOccurrences(occurrences) {
       ({audioKey, hindiWord, romanWord}) =>
         `${audioKey}.roman: ${hindiWord} is "${romanWord}" here and "${reference.romanWord}" in ${reference.audioKey}`,
     );
-}
+};
 
-export function checkRomanizationConsistency(catalog) {
+export const checkRomanizationConsistency = catalog => {
   const occurrences = listUtterances(catalog).flatMap(listOccurrences);
   return Object.values(
     groupBy(occurrences, ({hindiWord}) => hindiWord),
   ).flatMap(checkOccurrences);
-}
+};

@@ -33,7 +33,7 @@ const STANDARD_SPELLINGS = new Map([
   ['वो', 'वह'],
 ]);
 
-function listScriptErrors(hindi) {
+const listScriptErrors = hindi => {
   if (hindi !== hindi.normalize('NFC')) {
     return ['is not NFC-normalized'];
   }
@@ -47,10 +47,9 @@ function listScriptErrors(hindi) {
         word => `"${word}" must be spelled "${STANDARD_SPELLINGS.get(word)}"`,
       ),
   ];
-}
+};
 
-export function checkScript(catalog) {
-  return listUtterances(catalog).flatMap(({audioKey, hindi}) =>
+export const checkScript = catalog =>
+  listUtterances(catalog).flatMap(({audioKey, hindi}) =>
     listScriptErrors(hindi).map(error => `${audioKey}.hindi: ${error}`),
   );
-}

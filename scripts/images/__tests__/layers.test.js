@@ -7,7 +7,7 @@ import {createSvgDocument} from '../svg';
 const RED_SWATCH = {drawing: 'swatch', color: '#FF0000'};
 const BLUE_SWATCH = {drawing: 'swatch', color: '#0000FF'};
 
-async function getPixelColor(layers, [left, top]) {
+const getPixelColor = async (layers, [left, top]) => {
   const svg = createSvgDocument(composeLayers(layers), 100);
   const pixel = await sharp(Buffer.from(svg))
     .extract({left, top, width: 1, height: 1})
@@ -15,7 +15,7 @@ async function getPixelColor(layers, [left, top]) {
     .raw()
     .toBuffer();
   return `#${pixel.toString('hex').toUpperCase()}`;
-}
+};
 
 describe('composeLayers', () => {
   test('draws a later layer over an earlier one', async () => {

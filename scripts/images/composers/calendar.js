@@ -7,17 +7,15 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONTH_DAY_COUNT = 31;
 const CELL_WIDTH = 10.4;
 
-function getColumnX(columnIndex) {
-  return 14 + columnIndex * 12;
-}
+const getColumnX = columnIndex => 14 + columnIndex * 12;
 
-function createCell({columnIndex, y, height, isMarked}) {
+const createCell = ({columnIndex, y, height, isMarked}) => {
   const x = getColumnX(columnIndex) - CELL_WIDTH / 2;
   return `<rect x="${x}" y="${y}" width="${CELL_WIDTH}" height="${height}" rx="3" fill="${isMarked ? COLORS.label : COLORS.inactive}"/>`;
-}
+};
 
 /** Draws a calendar page with a Monday-first week strip and `weekday` marked. */
-export function composeWeekday({weekday, color}) {
+export const composeWeekday = ({weekday, color}) => {
   const cells = WEEKDAYS.map((name, columnIndex) => {
     const isMarked = name === weekday;
     const height = isMarked ? 42 : 20;
@@ -46,10 +44,10 @@ export function composeWeekday({weekday, color}) {
   return (
     composeDrawing({drawing: 'calendar-page', color}) + title + cells.join('')
   );
-}
+};
 
 /** Draws a month grid with the days from `firstDay` to `lastDay` marked. */
-export function composeMonth({markedDays: [firstDay, lastDay], color}) {
+export const composeMonth = ({markedDays: [firstDay, lastDay], color}) => {
   const cells = range(MONTH_DAY_COUNT).map(index =>
     createCell({
       columnIndex: index % WEEKDAYS.length,
@@ -59,4 +57,4 @@ export function composeMonth({markedDays: [firstDay, lastDay], color}) {
     }),
   );
   return composeDrawing({drawing: 'calendar-page', color}) + cells.join('');
-}
+};

@@ -8,7 +8,7 @@ const GRID_HEIGHT = 66;
 const GRID_CENTER_Y = 35;
 
 /** Draws `count` copies of the emoji `item` in centered rows, above the numeral. */
-export function composeCount({count, item, columnCount}) {
+export const composeCount = ({count, item, columnCount}) => {
   const rows = chunk(range(count), columnCount);
   const cellSize = Math.min(
     GRID_WIDTH / columnCount,
@@ -23,4 +23,4 @@ export function composeCount({count, item, columnCount}) {
   );
   const numeral = composeLabel({label: String(count)});
   return items.join('') + transformMarkup(numeral, {at: [50, 84], size: 28});
-}
+};

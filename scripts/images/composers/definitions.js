@@ -1,6 +1,8 @@
 // Imitates Fluent's lighting: a highlight at the top right, shade at the bottom left.
-function createShadingFilter(id, depth) {
-  return `<filter id="${id}" x="-50%" y="-50%" width="200%" height="200%" color-interpolation-filters="sRGB">
+const createShadingFilter = (
+  id,
+  depth,
+) => `<filter id="${id}" x="-50%" y="-50%" width="200%" height="200%" color-interpolation-filters="sRGB">
     <feGaussianBlur in="SourceAlpha" stdDeviation="${depth}" result="blur"/>
     <feOffset in="blur" dx="${depth}" dy="${-depth}" result="shadeMask"/>
     <feFlood flood-color="#55205E" flood-opacity=".3"/>
@@ -11,7 +13,6 @@ function createShadingFilter(id, depth) {
     <feComposite in2="highlightMask" operator="out"/>
     <feComposite in2="shaded" operator="atop"/>
   </filter>`;
-}
 
 /** The classes that drawings and composers can use. */
 export const DEFINITIONS = `<defs>

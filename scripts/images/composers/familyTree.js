@@ -6,18 +6,17 @@ import {COLORS} from './colors';
 const MEMBER_SIZE = 24;
 const RELATIVE_SIZE = 45;
 
-function createPortrait({emoji, at}, size, ringColor) {
+const createPortrait = ({emoji, at}, size, ringColor) => {
   const circle = `<circle cx="50" cy="50" r="46.5" fill="#FFFFFF" stroke="${ringColor}" stroke-width="6"/>`;
   const face = transformMarkup(getEmojiSvg(emoji), {size: 76});
   return transformMarkup(circle + face, {at, size});
-}
+};
 
-function createLines(pathData, color, width) {
-  return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linejoin="round"/>`;
-}
+const createLines = (pathData, color, width) =>
+  `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linejoin="round"/>`;
 
 /** Draws a tree in which `relativePath` leads from `you` to the enlarged `relative`. */
-export function composeFamilyTree({familyTree}) {
+export const composeFamilyTree = ({familyTree}) => {
   const {
     you,
     relative,
@@ -39,4 +38,4 @@ export function composeFamilyTree({familyTree}) {
       size: 11,
     }),
   ].join('');
-}
+};

@@ -28,16 +28,15 @@ const COMPOSERS = {
   label: composeLabel,
 };
 
-function composeLayer(layer) {
+const composeLayer = layer => {
   const type = Object.keys(COMPOSERS).find(key => key in layer);
   if (!type) {
     throw new Error(`No composer for layer ${JSON.stringify(layer)}`);
   }
   const markup = transformMarkup(COMPOSERS[type](layer), layer);
   return layer.outline ? `<g class="outline">${markup}</g>` : markup;
-}
+};
 
 /** Returns the SVG markup of `layers`, which are ordered back to front. */
-export function composeLayers(layers) {
-  return DEFINITIONS + layers.map(composeLayer).join('');
-}
+export const composeLayers = layers =>
+  DEFINITIONS + layers.map(composeLayer).join('');

@@ -3,7 +3,7 @@ import {transformMarkup} from '../svg';
 import {composeDrawing} from './drawing';
 
 /** Draws the head emoji `person` on a torso in `color`. */
-export function composePerson({person, color}) {
+export const composePerson = ({person, color}) => {
   const torso = composeDrawing({drawing: 'torso', color});
   return torso + transformMarkup(getEmojiSvg(person), {at: [50, 33], size: 64});
-}
+};

@@ -19,21 +19,21 @@ const readManifestEntry = () =>
   readBuildState(project.rootDirectory).manifest.phrase_greetings_01;
 
 /** Returns a 3 s WAV file that is silent except for a tone in its middle second. */
-function createWav({
+const createWav = ({
   sampleRate = 44100,
   channelCount = 1,
   codec = 'pcm_s16le',
   amplitude = 0.5,
-} = {}) {
+} = {}) => {
   const source = `aevalsrc='${amplitude}*sin(440*2*PI*t)*between(t,1,2)':s=${sampleRate}:d=3`;
   const args = `-v error -f lavfi -i ${source} -ac ${channelCount} -c:a ${codec} -f wav pipe:1`;
   return execFileSync('ffmpeg', args.split(' '), {maxBuffer: Infinity});
-}
+};
 
-function buildWithRecording(content, filePath = RECORDING_PATH) {
+const buildWithRecording = (content, filePath = RECORDING_PATH) => {
   writeProjectFile(project.rootDirectory, filePath, content);
   return buildCatalogMedia(project);
-}
+};
 
 beforeEach(async () => {
   writeCatalog(project, createCatalogWithPhrase());

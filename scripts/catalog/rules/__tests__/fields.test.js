@@ -48,7 +48,7 @@ describe('checkFields', () => {
       },
       '.femaleListenerVariant:',
     ],
-  ])('reports %s', (_description, overrides, expectedSuffix) => {
+  ])('reports %s', (_, overrides, expectedSuffix) => {
     expect(checkFields(createCatalogWithPhrase(overrides))).toEqual([
       expect.stringContaining(`phrase_greetings_01${expectedSuffix}`),
     ]);
@@ -62,7 +62,7 @@ describe('checkFields', () => {
       {examples: [createWord().examples[0]]},
       'examples',
     ],
-  ])('reports %s', (_description, overrides, field) => {
+  ])('reports %s', (_, overrides, field) => {
     expect(checkFields(createCatalogWithWord(overrides))).toEqual([
       expect.stringContaining(`word_colors_01.${field}:`),
     ]);

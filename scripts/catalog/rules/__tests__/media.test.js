@@ -119,7 +119,7 @@ test.each([
     BUNDLED_MEDIA_MODULE_PATH,
     BUNDLED_MEDIA_MODULE_PATH,
   ],
-])('reports %s', (_description, filePath, expectedError) => {
+])('reports %s', (_, filePath, expectedError) => {
   writeProjectFile(project.rootDirectory, filePath, 'content');
 
   expect(checkMedia(catalog, project)).toEqual([

@@ -1,12 +1,12 @@
 import {createPhrase} from '../../__tests__/fixtures';
 import {checkQuizEligibility} from '../quizzes';
 
-function checkPhrases(hindiTexts) {
+const checkPhrases = hindiTexts => {
   const items = hindiTexts.map(hindi => createPhrase({hindi}));
   return checkQuizEligibility({
     categories: [{id: 'phrase_greetings', kind: 'phrase', items}],
   });
-}
+};
 
 test('accepts a category with 4 eligible items for each quiz type', () => {
   expect(checkPhrases(['जी हाँ', 'जी नहीं', 'ठीक है।', 'और आप?'])).toEqual([]);

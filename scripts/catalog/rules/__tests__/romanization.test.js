@@ -19,7 +19,7 @@ describe('checkRomanizationScheme', () => {
     ['c without h', 'cāy', 'c'],
     ['ṅ without a vowel', 'hṅ', 'ṅ'],
     ['a combining macron', 'a\u0304p', '\u0304'],
-  ])('reports %s', (_description, roman, character) => {
+  ])('reports %s', (_, roman, character) => {
     expect(checkRomanizationScheme(createCatalogWithPhrase({roman}))).toEqual([
       `phrase_greetings_01.roman: "${character}" in "${roman}" is outside the romanization scheme`,
     ]);

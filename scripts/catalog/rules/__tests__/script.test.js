@@ -20,7 +20,7 @@ test.each([
   ['two vowel signs on one letter', 'काी', '"ाी" has a sign without a base'],
   ['a space before punctuation', 'ठीक है ।', '" ।" has irregular spacing'],
   ['a nonstandard spelling', 'पानी चाहिये।', '"चाहिये" must be spelled "चाहिए"'],
-])('reports %s', (_description, hindi, expectedError) => {
+])('reports %s', (_, hindi, expectedError) => {
   expect(checkScript(createCatalogWithPhrase({hindi}))).toEqual([
     expect.stringContaining(`phrase_greetings_01.hindi: ${expectedError}`),
   ]);
