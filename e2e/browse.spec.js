@@ -41,9 +41,7 @@ test('a mouse swipe moves to the next item and back', async ({page}) => {
   await expect(getText(page, 'Greetings · 1 of 30')).toBeVisible();
 });
 
-test('a swipe from the left edge is left to the back gesture', async ({
-  page,
-}) => {
+test('a swipe from the left edge does not change the item', async ({page}) => {
   await launchApp(page);
   await pressControls(page, 'Greetings', 'How are you?');
   await waitForItem(page, 'Greetings · 2 of 30');

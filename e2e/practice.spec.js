@@ -1,10 +1,10 @@
 import {expect, test} from '@playwright/test';
-import {sortBy} from 'es-toolkit';
-import {allItems, getCategoryItems} from '../src/catalog';
+import {getCategoryItems} from '../src/catalog';
 import {splitAksharas} from '../src/domain/aksharas';
 import {splitWords} from '../src/domain/words';
 import {createFavorites} from '../test/fixtures/storedData';
 import {getControl, getText, launchApp, pressControls} from './support/app';
+import {findLongestItems} from './support/longestItems';
 import {trackPlayback} from './support/playback';
 import {answerQuestion, finishQuiz} from './support/quiz';
 
@@ -16,12 +16,6 @@ const FAMILY = {
   controlNames: ['Vocabulary', 'Family'],
   items: getCategoryItems('word_family'),
 };
-
-const findLongestItems = (kind, splitText) =>
-  sortBy(
-    allItems.filter(item => item.kind === kind),
-    [item => splitText(item.hindi).length],
-  ).slice(-4);
 
 for (const [title, {controlNames, items}] of [
   ['Listen & pick meaning', GREETINGS],

@@ -1,17 +1,17 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {escapeRegExp} from 'es-toolkit';
 import App from '../App';
 import {DOUBLE_TAP_INTERVAL_MS} from '../src/components/TapGuard';
-import {getStorageKey} from '../src/store/storageFormat';
+import {installFakeClock} from './fakeClock';
+import {createLabelPattern} from './labelPattern';
 import {createTestServices} from './standIns';
 
 // Importing this module puts the test file on fake timers.
-beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 9, 10)}));
+beforeEach(installFakeClock);
 
 export const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-/** Runs `action`, then lets the app settle for as long as a learner takes between taps. */
+/** Runs `action`, then advances the timers past the double-tap interval. */
 export const performAction = async action => {
   // The result is not awaited: a handler's promise may need the timers to advance.
   await act(async () => {
@@ -34,14 +34,12 @@ export const restartApp = services => {
   return renderApp(services);
 };
 
-/** Matches an accessibility label that is `name`, or `name` followed by a comma and details. */
-const matchLabel = name =>
-  name instanceof RegExp ? name : new RegExp(`^${escapeRegExp(name)}(, |$)`);
-
 export const getControl = name =>
-  screen.queryByLabelText(name) ?? screen.getByLabelText(matchLabel(name));
+  screen.queryByLabelText(name) ??
+  screen.getByLabelText(createLabelPattern(name));
 
-export const queryControl = name => screen.queryByLabelText(matchLabel(name));
+export const queryControl = name =>
+  screen.queryByLabelText(createLabelPattern(name));
 
 /** Presses each named control in turn. Throws if one is missing or disabled. */
 export const pressControls = async (...names) => {
@@ -62,5 +60,9 @@ export const recordVoice = async (durationMs = 2000) => {
   await pressControls('Stop');
 };
 
-export const readCollection = (services, name) =>
-  JSON.parse(services.storage.values.get(getStorageKey(name)) ?? '{}').data;
+/** Expires the subscription, and triggers the entitlement check that observes it. */
+export const expirePremium = ({appState, billing}) =>
+  performAction(() => {
+    billing.setState({entitlement: 'expired'});
+    appState.setForeground(true);
+  });

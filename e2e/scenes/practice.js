@@ -1,7 +1,7 @@
-import {sortBy} from 'es-toolkit';
-import {allItems, getCategoryItems} from '../../src/catalog';
+import {getCategoryItems} from '../../src/catalog';
 import {splitAksharas} from '../../src/domain/aksharas';
 import {createFavorites} from '../../test/fixtures/storedData';
+import {findLongestItems} from '../support/longestItems';
 import {answerQuestion, finishQuiz} from '../support/quiz';
 import {failDownloads, waitForText} from './steps';
 
@@ -11,16 +11,13 @@ const MEANING_QUIZ = {title: 'Meaning to Hindi', items: greetings};
 const OPEN_MEANING_QUIZ = ['Greetings', 'Practice', MEANING_QUIZ.title];
 
 // Favorites holds only the four longest items of `kind`, so every question is a worst case.
-const createLongestItemScene = (kind, ...steps) => {
-  const items = sortBy(
-    allItems.filter(item => item.kind === kind),
-    [item => splitAksharas(item.hindi).length],
-  );
-  return {
-    options: {isPremium: true, favorites: createFavorites(items.slice(-4))},
-    steps: ['Favorites', 'Practice', ...steps],
-  };
-};
+const createLongestItemScene = (kind, ...steps) => ({
+  options: {
+    isPremium: true,
+    favorites: createFavorites(findLongestItems(kind, splitAksharas)),
+  },
+  steps: ['Favorites', 'Practice', ...steps],
+});
 
 const failBundledAudio = page => page.route(/\.mp3/, route => route.abort());
 

@@ -20,7 +20,7 @@ const createOfflineOptions = checkedDaysAgo => ({
   entitlement: createPremiumEntitlement({checkedDaysAgo}),
 });
 
-const reconnect = async page => {
+const reconnectNetwork = async page => {
   await page.context().setOffline(true);
   await page.context().setOffline(false);
 };
@@ -47,7 +47,7 @@ export const PREMIUM_SCENES = {
       'Developer panel',
       page => getText(page, 'Success').click(),
       page => getText(page, 'Close panel').click(),
-      reconnect,
+      reconnectNetwork,
       waitForText('This needs Premium'),
     ],
   },

@@ -1,6 +1,6 @@
-import {escapeRegExp} from 'es-toolkit';
 import {FAKE_BILLING_STORAGE_KEY} from '../../dev/fakeBilling';
 import {createStorageEntries} from '../../test/fixtures/storedData';
+import {createLabelPattern} from '../../test/labelPattern';
 
 /** Opens the preview. `billing` is fake billing state; other options seed the storage. */
 export const launchApp = async (page, {billing, ...storedData} = {}) => {
@@ -24,15 +24,8 @@ export const launchApp = async (page, {billing, ...storedData} = {}) => {
   await page.getByRole('heading').first().waitFor();
 };
 
-/** Finds a visible control whose label is `name`, or `name` followed by a comma and details. */
 export const getControl = (page, name) =>
-  page
-    .getByLabel(
-      name instanceof RegExp
-        ? name
-        : new RegExp(`^${escapeRegExp(name)}(, |$)`),
-    )
-    .filter({visible: true});
+  page.getByLabel(createLabelPattern(name)).filter({visible: true});
 
 export const getText = (page, text) =>
   page.getByText(text, {exact: true}).filter({visible: true});

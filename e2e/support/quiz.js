@@ -1,10 +1,9 @@
-import {splitAksharas} from '../../src/domain/aksharas';
 import {QUESTION_COUNT} from '../../src/domain/quiz';
-import {splitWords} from '../../src/domain/words';
+import {QUIZ_SOLVERS} from '../../test/quizSolvers';
 import {getText, pressControls} from './app';
 import {getPlaybackLog} from './playback';
 
-const createTextFinder = field => async (page, items) => {
+const findDisplayedItem = async (page, items, field) => {
   const lines = (await page.locator('body').innerText()).split('\n');
   return items.find(item => lines.includes(item[field]));
 };
@@ -22,35 +21,16 @@ const findPlayedItem = async (page, items) => {
   return items.find(item => startedUrls.at(-1).includes(`${item.audioKey}.`));
 };
 
-// Each solver uses only what a learner sees or hears.
-const SOLVERS = {
-  'Listen & pick meaning': {findItem: findPlayedItem, optionField: 'english'},
-  'Meaning to Hindi': {
-    findItem: createTextFinder('english'),
-    optionField: 'hindi',
-  },
-  'Picture match': {
-    findItem: createTextFinder('hindi'),
-    optionField: 'english',
-  },
-  'Word builder': {
-    findItem: createTextFinder('english'),
-    splitTiles: splitAksharas,
-  },
-  'Phrase builder': {
-    findItem: createTextFinder('english'),
-    splitTiles: splitWords,
-  },
-};
-
 /** Answers the open question of the quiz `title`. Only a multiple-choice answer can be incorrect. */
 export const answerQuestion = async (
   page,
   {title, items, isCorrect = true},
 ) => {
-  const {findItem, optionField, splitTiles} = SOLVERS[title];
+  const {promptField, optionField, splitTiles} = QUIZ_SOLVERS[title];
   await page.getByRole('progressbar').waitFor();
-  const item = await findItem(page, items);
+  const item = promptField
+    ? await findDisplayedItem(page, items, promptField)
+    : await findPlayedItem(page, items);
   if (splitTiles) {
     await pressControls(
       page,

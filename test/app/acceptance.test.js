@@ -7,12 +7,12 @@ import {
   launchApp,
   pressControls,
   queryControl,
-  readCollection,
   recordVoice,
   restartApp,
 } from '../appDriver';
-import {createPremiumEntitlement} from '../fixtures/storedData';
+import {createPremiumEntitlement, readCollection} from '../fixtures/storedData';
 import {CLIP_DURATION_MS} from '../standIns/audio';
+import {createGuideRequests} from './playerRequests';
 import {answerQuestions, startQuiz} from './practice/quizDriver';
 
 const listLabels = pattern =>
@@ -50,9 +50,7 @@ describe('acceptance checks', () => {
 
     expect(screen.getByLabelText('Picture: Mother')).toBeOnTheScreen();
     expect(screen.getByText(word.examples[0].hindi)).toBeOnTheScreen();
-    expect(player.requests).toEqual([
-      {source: getBundledSource(word.audioKey), rate: 1},
-    ]);
+    expect(player.requests).toEqual(createGuideRequests(word));
   });
 
   test('4: a denied microphone shows guidance', async () => {

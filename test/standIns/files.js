@@ -50,3 +50,6 @@ export const createFakeFiles = ({network}) => {
   };
   return files;
 };
+
+export const listRequestedKeys = files =>
+  files.requestedUrls.map(url => parse(url).name);

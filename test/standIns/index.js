@@ -5,7 +5,7 @@ import {createFakeAppState, createFakeNetwork} from './deviceState';
 import {createFakeFiles} from './files';
 import {createFakeStorage} from './storage';
 
-export const MEDIA_BASE_URL = 'https://media.example.com/v1';
+const MEDIA_BASE_URL = 'https://media.example.com/v1';
 
 /**
  * Returns stand-ins for every service, plus `recorder`. The remaining options

@@ -1,14 +1,16 @@
-import {DOWNLOAD_LATENCY_MS} from '../../../test/standIns/files';
+import {
+  DOWNLOAD_LATENCY_MS,
+  listRequestedKeys,
+} from '../../../test/standIns/files';
 import {getPremiumMediaKeys} from '../../catalog/media';
 import {getStorageKey} from '../../store/storageFormat';
 import {
   advanceTime,
   listCachedKeys,
-  listRequestedKeys,
   restartApp,
   stallDownloads,
   startPremiumApp,
-} from './premiumSupport';
+} from './controllerDriver';
 
 const ALL_KEYS = getPremiumMediaKeys();
 
@@ -26,7 +28,7 @@ beforeEach(async () => {
 test('every premium file is fetched once, even when the download is started twice', async () => {
   app.downloads.startBulkDownload();
   await finishDownloads();
-  expect(listRequestedKeys(app)).toEqual(ALL_KEYS);
+  expect(listRequestedKeys(app.services.files)).toEqual(ALL_KEYS);
   expect(listCachedKeys(app)).toEqual(ALL_KEYS);
 });
 
@@ -50,7 +52,7 @@ test('Cancel keeps the complete files and fetches no more', async () => {
   await finishDownloads();
   expect(listCachedKeys(app)).toEqual(ALL_KEYS.slice(0, 8));
   expect(app.services.files.entries.size).toBe(8);
-  expect(listRequestedKeys(app)).toHaveLength(12);
+  expect(listRequestedKeys(app.services.files)).toHaveLength(12);
 });
 
 test('Cancel does not affect a file that a screen requested', async () => {
@@ -80,7 +82,7 @@ test('a restart resumes without fetching the complete files again', async () => 
   app.services.files.requestedUrls = [];
   app = await restartApp(app);
   await finishDownloads();
-  expect(listRequestedKeys(app)).toEqual(ALL_KEYS.slice(8));
+  expect(listRequestedKeys(app.services.files)).toEqual(ALL_KEYS.slice(8));
   expect(listCachedKeys(app)).toEqual(ALL_KEYS);
 });
 
@@ -88,7 +90,7 @@ test('a lost connection stops the download without trying every file', async () 
   app.services.network.setOnline(false);
   await finishDownloads();
   expect(app.getState().bulkDownloadError).toBe('failed');
-  expect(listRequestedKeys(app)).toHaveLength(12);
+  expect(listRequestedKeys(app.services.files)).toHaveLength(12);
 });
 
 test('a failing host stops the download without trying every file', async () => {

@@ -1,13 +1,15 @@
-import {DOWNLOAD_LATENCY_MS} from '../../../test/standIns/files';
+import {
+  DOWNLOAD_LATENCY_MS,
+  listRequestedKeys,
+} from '../../../test/standIns/files';
 import {getCategoryItems} from '../../catalog';
 import {selectMediaStatus} from '../../store/mediaSlice';
 import {
   advanceTime,
   listCachedKeys,
-  listRequestedKeys,
   stallDownloads,
   startPremiumApp,
-} from './premiumSupport';
+} from './controllerDriver';
 
 const TIMEOUT_MS = 20000;
 const TRAVEL_KEYS = getCategoryItems('phrase_travel').map(
@@ -27,7 +29,7 @@ beforeEach(async () => {
 test('files download in the requested order', async () => {
   app.downloads.requestMedia(TRAVEL_KEYS);
   await advanceTime(1000);
-  expect(listRequestedKeys(app)).toEqual(TRAVEL_KEYS);
+  expect(listRequestedKeys(app.services.files)).toEqual(TRAVEL_KEYS);
   expect(getStatuses(app)).toEqual(new Set(['ready']));
 });
 
@@ -35,9 +37,9 @@ test('4 files download at a time across all requests', async () => {
   app.downloads.startBulkDownload();
   app.downloads.requestMedia(TRAVEL_KEYS);
   await advanceTime(DOWNLOAD_LATENCY_MS - 1);
-  expect(listRequestedKeys(app)).toHaveLength(4);
+  expect(listRequestedKeys(app.services.files)).toHaveLength(4);
   await advanceTime(DOWNLOAD_LATENCY_MS);
-  expect(listRequestedKeys(app)).toHaveLength(8);
+  expect(listRequestedKeys(app.services.files)).toHaveLength(8);
 });
 
 test.each([
@@ -47,7 +49,7 @@ test.each([
   app.downloads.requestMedia(TRAVEL_KEYS);
   app.downloads.requestMedia([mediaKey]);
   await advanceTime(1000);
-  expect(listRequestedKeys(app)[4]).toBe(mediaKey);
+  expect(listRequestedKeys(app.services.files)[4]).toBe(mediaKey);
 });
 
 test('a cached, active or queued key is not fetched twice', async () => {
@@ -55,12 +57,12 @@ test('a cached, active or queued key is not fetched twice', async () => {
   await advanceTime(DOWNLOAD_LATENCY_MS);
   app.downloads.requestMedia([...TRAVEL_KEYS, ...TRAVEL_KEYS]);
   await advanceTime(1000);
-  expect(listRequestedKeys(app)).toEqual(TRAVEL_KEYS);
+  expect(listRequestedKeys(app.services.files)).toEqual(TRAVEL_KEYS);
 });
 
 test('bundled media is never fetched', async () => {
   await app.downloads.requestMedia(['phrase_greetings_01']);
-  expect(listRequestedKeys(app)).toEqual([]);
+  expect(listRequestedKeys(app.services.files)).toEqual([]);
 });
 
 test('a lapse of premium stops the queue', async () => {
@@ -69,7 +71,7 @@ test('a lapse of premium stops the queue', async () => {
   app.services.billing.setState({entitlement: 'expired'});
   app.entitlement.checkEntitlement();
   await advanceTime(1000);
-  expect(listRequestedKeys(app)).toHaveLength(4);
+  expect(listRequestedKeys(app.services.files)).toHaveLength(4);
   expect(app.services.files.entries.size).toBe(0);
 });
 

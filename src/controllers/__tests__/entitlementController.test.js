@@ -6,7 +6,7 @@ import {
   restartApp,
   startControllers,
   startPremiumApp,
-} from './premiumSupport';
+} from './controllerDriver';
 
 const PRODUCT_ID = 'premium_yearly';
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,14 +1,14 @@
 import {createTestServices} from '../../../test/standIns';
+import {listRequestedKeys} from '../../../test/standIns/files';
 import {getMediaInfo} from '../../catalog/media';
 import {createCacheEntry} from '../mediaFiles';
 import {
   advanceTime,
   listCachedKeys,
-  listRequestedKeys,
   restartApp,
   startControllers,
   startPremiumApp,
-} from './premiumSupport';
+} from './controllerDriver';
 
 const MEDIA_KEY = 'phrase_travel_01';
 const MEDIA_PATH = `media/${MEDIA_KEY}.mp3`;
@@ -39,7 +39,7 @@ test('a cached file resolves offline with no request', async () => {
   expect(await resolveSource(app)).toEqual({
     uri: `file:///documents/${MEDIA_PATH}`,
   });
-  expect(listRequestedKeys(app)).toEqual([]);
+  expect(listRequestedKeys(app.services.files)).toEqual([]);
 });
 
 test('a file whose md5 changed in an app update is replaced', async () => {

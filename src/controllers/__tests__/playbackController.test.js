@@ -25,23 +25,23 @@ test('no clip starts in the background', async () => {
 });
 
 test('a finished clip clears the playback state', async () => {
-  const {playback, store} = await setUpAudio();
+  const {getState, playback} = await setUpAudio();
   const outcome = playback.playGuide(phrase);
   await advanceClips(1);
 
   expect(await outcome).toBe('finished');
-  expect(store.getState().playback).toBeNull();
+  expect(getState().playback).toBeNull();
 });
 
 test('a second play cancels the first', async () => {
-  const {playback, store} = await setUpAudio();
+  const {getState, playback} = await setUpAudio();
   const firstOutcome = playback.playGuide(phrase);
   await advanceClips(0.5);
   playback.playGuide(word);
   await advanceClips(0.5);
 
   expect(await firstOutcome).toBe('cancelled');
-  expect(store.getState().playback.sourceId).toBe(word.audioKey);
+  expect(getState().playback.sourceId).toBe(word.audioKey);
 });
 
 test('a clip that is stopped while its file is being located never starts', async () => {
@@ -66,23 +66,23 @@ test('nothing plays during a recording', async () => {
 });
 
 test('a recording whose file is missing is removed', async () => {
-  const {files, playback, store} = await setUpWithRecording();
+  const {files, getState, playback} = await setUpWithRecording();
   files.entries.clear();
 
   expect(await playback.playRecording(phrase.id)).toBe('failed');
-  expect(store.getState().recordings).toEqual({});
+  expect(getState().recordings).toEqual({});
 });
 
 describe('Compare', () => {
   test('starts the recording only after the guide has finished', async () => {
-    const {playback, store} = await setUpWithRecording();
+    const {getState, playback} = await setUpWithRecording();
     playback.playComparison(phrase, phrase.id);
     await advanceClips(0.9);
-    expect(store.getState().playback.sourceId).toBe(phrase.audioKey);
+    expect(getState().playback.sourceId).toBe(phrase.audioKey);
 
     await advanceClips(0.1);
-    expect(store.getState().playback.sourceId).toBe(
-      store.getState().recordings[phrase.id].id,
+    expect(getState().playback.sourceId).toBe(
+      getState().recordings[phrase.id].id,
     );
   });
 

@@ -1,13 +1,13 @@
 import {delay} from 'es-toolkit';
+import {readCollection} from '../../../test/fixtures/storedData';
 import {getItem} from '../../catalog';
-import {getStorageKey} from '../../store/storageFormat';
 import {setUpAudio} from './setUpAudio';
 
 const phrase = getItem('phrase_greetings_01');
 const word = getItem('word_family_01');
 
-const readStoredRecording = ({storage}) =>
-  JSON.parse(storage.values.get(getStorageKey('recordings'))).data[phrase.id];
+const readStoredRecording = context =>
+  readCollection(context, 'recordings')[phrase.id];
 
 const listFilePaths = ({files}) => [...files.entries.keys()];
 
@@ -56,7 +56,7 @@ test.each([
 );
 
 describe('the previous recording and only its file remain after', () => {
-  const recordTooBriefly = ({recordVoice}) => recordVoice(phrase, 200);
+  const recordShortClip = ({recordVoice}) => recordVoice(phrase, 200);
 
   const recordWithFailure = ({recorder, recordVoice}) => {
     recorder.shouldFail = true;
@@ -73,7 +73,7 @@ describe('the previous recording and only its file remain after', () => {
   };
 
   test.each([
-    ['a recording under 500 ms', recordTooBriefly],
+    ['a recording under 500 ms', recordShortClip],
     ['a recorder failure', recordWithFailure],
     ['an empty recording', recordEmptyFile],
   ])('%s', async (_, recordAgain) => {

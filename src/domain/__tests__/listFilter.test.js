@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {assert, oneof, property, string} from 'fast-check';
+import * as fc from 'fast-check';
 import {allItems} from '../../catalog';
 import {filterItems} from '../search';
 
@@ -70,10 +70,11 @@ test('a pasted page matches nothing', () => {
 });
 
 test('any string matches an item that contains it', () => {
-  assert(
-    property(oneof(string(), string({unit: 'binary'})), english => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string(), fc.string({unit: 'binary'})), english => {
       expect(filterItems([{...items[0], english}], english)).toHaveLength(1);
     }),
+    {seed: 1},
   );
 });
 

@@ -18,6 +18,7 @@ describe('computePeaks', () => {
           Array(PEAK_COUNT).fill(true),
         );
       }),
+      {seed: 1},
     );
   });
 
@@ -28,6 +29,7 @@ describe('computePeaks', () => {
         levels[index % length] = 0.5;
         expect(computePeaks(levels)).toContain(MAX_PEAK);
       }),
+      {seed: 1},
     );
   });
 

@@ -1,4 +1,4 @@
-import {assert, oneof, property, string} from 'fast-check';
+import * as fc from 'fast-check';
 import {allItems} from '../../catalog';
 import {createSearchIndex, searchItems} from '../search';
 import {tokenizeText} from '../spelling';
@@ -125,11 +125,12 @@ describe('the results', () => {
   });
 
   test('for any string have no duplicates', () => {
-    assert(
-      property(oneof(string(), string({unit: 'binary'})), query => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({unit: 'binary'})), query => {
         const results = searchCatalog(query);
         expect(new Set(results).size).toBe(results.length);
       }),
+      {seed: 1},
     );
   });
 });

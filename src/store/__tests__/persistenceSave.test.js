@@ -1,11 +1,8 @@
 import {delay, range} from 'es-toolkit';
+import {readCollection} from '../../../test/fixtures/storedData';
 import {allItems, getItem} from '../../catalog';
 import {getStorageKey} from '../storageFormat';
-import {
-  getFixtureData,
-  readStoredData,
-  setUpPersistence,
-} from './setUpPersistence';
+import {getFixtureData, setUpPersistence} from './setUpPersistence';
 
 const ANDROID_READ_LIMIT_BYTES = 2e6;
 
@@ -43,7 +40,7 @@ test('a favorite is written at once, beside the stored ones', async () => {
   actions.toggleFavorite(word);
   await flushWrites();
 
-  expect(readStoredData(storage, 'favorites')).toEqual({
+  expect(readCollection({storage}, 'favorites')).toEqual({
     ...getFixtureData('favorites'),
     [word.id]: {
       id: expect.any(String),
@@ -82,7 +79,9 @@ test('a slow write does not overwrite a later change', async () => {
   actions.updateSettings({lastItemId: 'word_family_02'});
   await jest.runOnlyPendingTimersAsync();
 
-  expect(readStoredData(storage, 'settings').lastItemId).toBe('word_family_02');
+  expect(readCollection({storage}, 'settings').lastItemId).toBe(
+    'word_family_02',
+  );
 });
 
 test('a failed write is retried until it succeeds', async () => {
@@ -93,7 +92,7 @@ test('a failed write is retried until it succeeds', async () => {
   storage.shouldFailWrites = false;
   await jest.runOnlyPendingTimersAsync();
 
-  expect(readStoredData(storage, 'favorites')).toHaveProperty(word.id);
+  expect(readCollection({storage}, 'favorites')).toHaveProperty(word.id);
 });
 
 test('a failed write of one collection does not block another', async () => {
@@ -108,7 +107,7 @@ test('a failed write of one collection does not block another', async () => {
   actions.toggleFavorite(word);
   await flushWrites();
 
-  expect(readStoredData(storage, 'favorites')).toHaveProperty(word.id);
+  expect(readCollection({storage}, 'favorites')).toHaveProperty(word.id);
 });
 
 test('100 mediaCache changes within a second are batched into one write', async () => {
@@ -123,7 +122,7 @@ test('100 mediaCache changes within a second are batched into one write', async 
   await jest.runOnlyPendingTimersAsync();
 
   expect(listWrittenKeys(storage)).toEqual(['boliye/mediaCache']);
-  expect(readStoredData(storage, 'mediaCache')).toEqual(
+  expect(readCollection({storage}, 'mediaCache')).toEqual(
     store.getState().mediaCache,
   );
 });
@@ -133,7 +132,7 @@ test('only the latest 1,000 quiz attempts are kept', async () => {
   await saveAttempts(actions, 1005);
 
   expect(
-    readStoredData(storage, 'quizAttempts').map(({categoryId}) => categoryId),
+    readCollection({storage}, 'quizAttempts').map(({categoryId}) => categoryId),
   ).toEqual(range(5, 1005).map(index => `category_${index}`));
 });
 

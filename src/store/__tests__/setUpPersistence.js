@@ -6,9 +6,6 @@ import {getStorageKey} from '../storageFormat';
 
 export const getFixtureData = name => storageFormat1[getStorageKey(name)].data;
 
-export const readStoredData = (storage, name) =>
-  JSON.parse(storage.values.get(getStorageKey(name))).data;
-
 /**
  * Returns an unloaded, autosaving persistence over the format 1 fixture.
  * `textByName` replaces the stored text of the named collections.

@@ -5,10 +5,9 @@ import {
   launchApp,
   pressControls,
   queryControl,
-  readCollection,
 } from '../../appDriver';
-import {createFavorites} from '../../fixtures/storedData';
-import {listRowTitles} from './coreDriver';
+import {createFavorites, readCollection} from '../../fixtures/storedData';
+import {listRowTitles} from '../itemDriver';
 
 const hello = getItem('phrase_greetings_01');
 const thanks = getItem('phrase_greetings_07');

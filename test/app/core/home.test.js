@@ -5,9 +5,9 @@ import {
   launchApp,
   pressControls,
   queryControl,
-  readCollection,
   restartApp,
 } from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
 
 test('Vocabulary has 20 topics, and only Family and Friends are unlocked', async () => {
   await launchApp();

@@ -5,10 +5,11 @@ import {
   getControl,
   pressControls,
   queryControl,
-  readCollection,
   restartApp,
 } from '../../appDriver';
-import {listPlayedSources, openItem} from './coreDriver';
+import {readCollection} from '../../fixtures/storedData';
+import {openItem} from '../itemDriver';
+import {listPlayedSources} from '../playerRequests';
 
 const speakerPhrase = getItem('phrase_daily_life_11');
 const listenerPhrase = getItem('phrase_greetings_02');

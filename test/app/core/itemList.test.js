@@ -2,14 +2,10 @@ import {screen, within} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 import {getCategoryItems} from '../../../src/catalog';
 import {getBundledSource} from '../../../src/catalog/media';
-import {
-  getControl,
-  launchApp,
-  pressControls,
-  readCollection,
-  typeText,
-} from '../../appDriver';
-import {listPlayedSources, listRowTitles} from './coreDriver';
+import {getControl, launchApp, pressControls, typeText} from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
+import {listRowTitles} from '../itemDriver';
+import {listPlayedSources} from '../playerRequests';
 
 const FIRST_TITLES = getCategoryItems('phrase_greetings')
   .slice(0, 5)

@@ -5,7 +5,8 @@ import {getBundledSource} from '../../../src/catalog/media';
 import {PEAK_COUNT} from '../../../src/domain/peaks';
 import {advanceTime, getControl, pressControls} from '../../appDriver';
 import {CLIP_DURATION_MS} from '../../standIns/audio';
-import {listPlayedSources, openItem} from './coreDriver';
+import {openItem} from '../itemDriver';
+import {listPlayedSources} from '../playerRequests';
 
 const ITEM_ID = 'phrase_greetings_01';
 

@@ -8,11 +8,11 @@ import {
   getControl,
   pressControls,
   queryControl,
-  readCollection,
   recordVoice,
   restartApp,
 } from '../../appDriver';
-import {openItem, swipeItem} from './coreDriver';
+import {readCollection} from '../../fixtures/storedData';
+import {openItem, swipeItem} from '../itemDriver';
 
 const phrase = getItem('phrase_greetings_03');
 

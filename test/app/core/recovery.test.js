@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {noop} from 'es-toolkit';
 import {getControl, pressControls} from '../../appDriver';
-import {openItem} from './coreDriver';
+import {openItem} from '../itemDriver';
 
 jest.mock('../../../src/features/item-detail/NoteCard', () => () => {
   throw new Error('Simulated render failure.');

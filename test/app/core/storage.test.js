@@ -10,7 +10,8 @@ import {
 } from '../../appDriver';
 import storageFormat1 from '../../fixtures/storageFormat1.json';
 import {createTestServices} from '../../standIns';
-import {listPlayedSources, listRowTitles} from './coreDriver';
+import {listRowTitles} from '../itemDriver';
+import {listPlayedSources} from '../playerRequests';
 
 const grandmother = getItem('word_family_09');
 const recording = storageFormat1['boliye/recordings'].data.phrase_greetings_01;

@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../../appDriver';
 import {createFavorites} from '../../fixtures/storedData';
-import {openItem, swipeItem} from './coreDriver';
+import {openItem, swipeItem} from '../itemDriver';
 
 test.each([
   ['a swipe to the left opens the next item', -200, 0, 3],

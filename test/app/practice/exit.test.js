@@ -1,29 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
-import {
-  getControl,
-  performAction,
-  pressControls,
-  readCollection,
-} from '../../appDriver';
+import {getControl, performAction, pressControls} from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
+import {mockBackHandler} from '../../nativeDoubles/backHandler';
 import {answerQuestions, startQuiz} from './quizDriver';
 
 const CONFIRMATION_TITLE = 'Leave this quiz?';
 
-const backListeners = new Set();
-
-jest
-  .spyOn(BackHandler, 'addEventListener')
-  .mockImplementation((_, listener) => {
-    backListeners.add(listener);
-    return {remove: () => backListeners.delete(listener)};
-  });
-
-// Android calls the newest listener first, and stops at the first that returns true.
-const pressAndroidBack = () =>
-  performAction(() =>
-    [...backListeners].reverse().some(listener => listener()),
-  );
+const pressSystemBack = mockBackHandler();
 
 describe('leaving a quiz', () => {
   test('"Keep going" resumes at the same question', async () => {
@@ -54,7 +37,7 @@ describe('leaving a quiz', () => {
 
   test('Android back asks first, then returns to the chooser', async () => {
     await startQuiz('Meaning to Hindi');
-    await pressAndroidBack();
+    await performAction(pressSystemBack);
     expect(screen.getByText(CONFIRMATION_TITLE)).toBeOnTheScreen();
 
     await pressControls('Leave quiz');
@@ -63,7 +46,7 @@ describe('leaving a quiz', () => {
 
   test('Android back leaves the summary without asking', async () => {
     await answerQuestions(await startQuiz('Meaning to Hindi'));
-    await pressAndroidBack();
+    await performAction(pressSystemBack);
 
     expect(
       getControl('Meaning to Hindi, Best score 10 / 10'),

@@ -5,9 +5,8 @@ import {
   launchApp,
   pressControls,
   queryControl,
-  readCollection,
 } from '../../appDriver';
-import {createFavorites} from '../../fixtures/storedData';
+import {createFavorites, readCollection} from '../../fixtures/storedData';
 import {answerQuestions, startFavoritesQuiz} from './quizDriver';
 
 const phrases = getCategoryItems('phrase_greetings').slice(1, 5);

@@ -1,10 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  getControl,
-  launchApp,
-  pressControls,
-  readCollection,
-} from '../../appDriver';
+import {getControl, launchApp, pressControls} from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
 import {
   answerQuestion,
   answerQuestions,

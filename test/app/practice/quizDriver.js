@@ -1,20 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {getCategory, getCategoryItems} from '../../../src/catalog';
 import {getBundledSource} from '../../../src/catalog/media';
-import {splitAksharas} from '../../../src/domain/aksharas';
 import {QUESTION_COUNT} from '../../../src/domain/quiz';
-import {splitWords} from '../../../src/domain/words';
 import {launchApp, performAction, pressControls} from '../../appDriver';
 import {createFavorites} from '../../fixtures/storedData';
-
-// A solver uses only what a learner sees or hears. Without `promptField` it uses the clip.
-const SOLVERS = {
-  'Listen & pick meaning': {optionField: 'english'},
-  'Meaning to Hindi': {promptField: 'english', optionField: 'hindi'},
-  'Picture match': {promptField: 'hindi', optionField: 'english'},
-  'Word builder': {promptField: 'english', splitTiles: splitAksharas},
-  'Phrase builder': {promptField: 'english', splitTiles: splitWords},
-};
+import {QUIZ_SOLVERS} from '../../quizSolvers';
 
 /** Starts the quiz `title` in a category. Returns the `quiz` that the other functions take. */
 export const startQuiz = async (
@@ -42,7 +32,7 @@ export const startFavoritesQuiz = async (title, items, options) => {
 };
 
 export const findQuestionItem = ({title, items, services}) => {
-  const {promptField} = SOLVERS[title];
+  const {promptField} = QUIZ_SOLVERS[title];
   if (!promptField) {
     const {source} = services.player.requests.at(-1);
     return items.find(item => getBundledSource(item.audioKey) === source);
@@ -54,7 +44,7 @@ export const findQuestionItem = ({title, items, services}) => {
 export const getOptions = () => screen.queryAllByTestId('quiz-option');
 
 export const findOption = (quiz, {isCorrect}) => {
-  const label = findQuestionItem(quiz)[SOLVERS[quiz.title].optionField];
+  const label = findQuestionItem(quiz)[QUIZ_SOLVERS[quiz.title].optionField];
   return getOptions().find(
     option => (option.props.accessibilityLabel === label) === isCorrect,
   );
@@ -70,7 +60,7 @@ export const placeTiles = async texts => {
 /** Answers the open question and returns its item. An incorrect builder answer is the reversed solution. */
 export const answerQuestion = async (quiz, {isCorrect = true} = {}) => {
   const item = findQuestionItem(quiz);
-  const {splitTiles} = SOLVERS[quiz.title];
+  const {splitTiles} = QUIZ_SOLVERS[quiz.title];
   if (splitTiles) {
     const texts = splitTiles(item.hindi);
     await placeTiles(isCorrect ? texts : texts.reverse());

@@ -1,13 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {notificationAsync} from 'expo-haptics';
-import {getBundledSource} from '../../../src/catalog/media';
 import {
   advanceTime,
   getControl,
   performAction,
   pressControls,
-  readCollection,
 } from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
+import {createGuideRequests} from '../playerRequests';
 import {answerQuestion, findOption, getOptions, startQuiz} from './quizDriver';
 
 jest.mock('expo-haptics');
@@ -15,22 +15,32 @@ jest.mock('expo-haptics');
 beforeEach(() => notificationAsync.mockClear());
 
 describe('quiz feedback', () => {
-  test('confirms a correct answer, with a haptic', async () => {
+  test('confirms a correct answer', async () => {
     await answerQuestion(await startQuiz('Meaning to Hindi'));
 
     expect(screen.getByText('Correct')).toBeOnTheScreen();
-    expect(notificationAsync.mock.calls).toEqual([['success']]);
   });
 
-  test('shows the correct text after a wrong answer, with a haptic', async () => {
+  test('shows the correct text after a wrong answer', async () => {
     const quiz = await startQuiz('Listen & pick meaning');
     const item = await answerQuestion(quiz, {isCorrect: false});
 
     expect(screen.getByText('Not quite')).toBeOnTheScreen();
     expect(screen.getByText(item.hindi)).toBeOnTheScreen();
     expect(getControl(`${item.english}, correct`)).toBeOnTheScreen();
-    expect(notificationAsync.mock.calls).toEqual([['error']]);
   });
+
+  test.each([
+    ['success', true],
+    ['error', false],
+  ])(
+    'has the %s haptic when isCorrect is %s',
+    async (expectedType, isCorrect) => {
+      await answerQuestion(await startQuiz('Meaning to Hindi'), {isCorrect});
+
+      expect(notificationAsync.mock.calls).toEqual([[expectedType]]);
+    },
+  );
 
   test('Meaning to Hindi plays audio only after the answer', async () => {
     const quiz = await startQuiz('Meaning to Hindi');
@@ -39,9 +49,7 @@ describe('quiz feedback', () => {
     expect(screen.queryAllByLabelText(/play/i)).toEqual([]);
 
     const item = await answerQuestion(quiz);
-    expect(requests).toEqual([
-      {source: getBundledSource(item.audioKey), rate: 1},
-    ]);
+    expect(requests).toEqual(createGuideRequests(item));
   });
 
   test('a listening question reveals no answer in text or labels', async () => {
@@ -89,12 +97,26 @@ describe('a double tap in a quiz', () => {
   });
 });
 
-describe('quiz answers and Review', () => {
-  test('every answer enrolls its item, and only a miss is ready today', async () => {
-    const quiz = await startQuiz('Meaning to Hindi');
-    const knownItem = await answerQuestion(quiz);
+describe('after one correct answer and one miss', () => {
+  let quiz;
+  let knownItem;
+  let missedItem;
+
+  beforeEach(async () => {
+    quiz = await startQuiz('Meaning to Hindi');
+    knownItem = await answerQuestion(quiz);
     await pressControls('Continue');
-    const missedItem = await answerQuestion(quiz, {isCorrect: false});
+    missedItem = await answerQuestion(quiz, {isCorrect: false});
+  });
+
+  test('both items are enrolled in Review', () => {
+    expect(Object.keys(readCollection(quiz.services, 'reviewCards'))).toEqual([
+      knownItem.id,
+      missedItem.id,
+    ]);
+  });
+
+  test('only the missed item is due today', async () => {
     await pressControls(
       'Close',
       'Leave quiz',
@@ -103,10 +125,6 @@ describe('quiz answers and Review', () => {
       'Review, 1 ready today',
     );
 
-    expect(Object.keys(readCollection(quiz.services, 'reviewCards'))).toEqual([
-      knownItem.id,
-      missedItem.id,
-    ]);
     expect(screen.getByText(missedItem.english)).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {getBundledSource} from '../../../src/catalog/media';
 import {
+  expirePremium,
   getControl,
-  performAction,
   pressControls,
   queryControl,
-  readCollection,
 } from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
 import {answerQuestions, startQuiz} from './quizDriver';
 
 const finishQuiz = async ({missCount}) => {
@@ -74,9 +74,7 @@ describe('the quiz summary', () => {
       categoryId: 'word_family',
       isPremium: true,
     });
-    const {appState, billing} = quiz.services;
-    billing.setState({entitlement: 'expired'});
-    await performAction(() => appState.setForeground(true));
+    await expirePremium(quiz.services);
     await answerQuestions(quiz);
     expect(getControl('10 of 10 correct')).toBeOnTheScreen();
 

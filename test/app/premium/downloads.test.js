@@ -1,4 +1,3 @@
-import {parse} from 'node:path';
 import {screen} from '@testing-library/react-native';
 import {delay, sumBy} from 'es-toolkit';
 import {getCategoryItems, getItem} from '../../../src/catalog';
@@ -14,6 +13,7 @@ import {
   queryControl,
 } from '../../appDriver';
 import {createFavorites} from '../../fixtures/storedData';
+import {listRequestedKeys} from '../../standIns/files';
 
 const CONNECTION_NOTE = 'Audio needs a connection the first time.';
 
@@ -21,9 +21,6 @@ const travelItems = getCategoryItems('phrase_travel');
 const playLabel = `Play: ${travelItems[0].english}`;
 
 const launchPremiumApp = options => launchApp({isPremium: true, ...options});
-
-const listRequestedKeys = files =>
-  files.requestedUrls.map(url => parse(url).name);
 
 describe('opening premium content', () => {
   test('a category downloads all its media on the first open only', async () => {

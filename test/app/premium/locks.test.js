@@ -1,36 +1,28 @@
 import {screen} from '@testing-library/react-native';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 import {getItem} from '../../../src/catalog';
 import {
+  expirePremium,
   getControl,
   launchApp,
   performAction,
   pressControls,
   queryControl,
-  readCollection,
   renderApp,
   typeText,
 } from '../../appDriver';
 import {
   createFavorites,
   createPremiumEntitlement,
+  readCollection,
 } from '../../fixtures/storedData';
 import {createTestServices} from '../../standIns';
+import {swipeItem} from '../itemDriver';
 
 const PURCHASE_STEPS = [/^Buy for/, 'Not now'];
 const PAYWALL_TITLE = 'Unlock Travel and 45 more categories';
 
 const premiumItem = getItem('phrase_travel_01');
 const lockedLabel = `${premiumItem.english}, locked`;
-
-const expirePremium = ({appState, billing}) =>
-  performAction(() => {
-    billing.setState({entitlement: 'expired'});
-    appState.setForeground(true);
-  });
 
 const launchOffline = checkedDaysAgo =>
   launchApp({
@@ -94,11 +86,7 @@ describe('a lapsed favorite', () => {
 
   test('is skipped by a swipe', async () => {
     await pressControls('Hello');
-    await performAction(() =>
-      fireGestureHandler(getByGestureTestId('item-swipe'), [
-        {translationX: -200},
-      ]),
-    );
+    await swipeItem(-200);
     expect(screen.getByText('Favorites · 2 of 2')).toBeOnTheScreen();
     expect(readCollection(services, 'settings').lastItemId).toBe(
       'phrase_greetings_02',

@@ -6,8 +6,8 @@ import {
   performAction,
   pressControls,
   queryControl,
-  readCollection,
 } from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
 
 const BUY = 'Buy for $19.99 a year';
 

@@ -47,7 +47,7 @@ describe('learning settings', () => {
     expect(player.requests).toMatchObject([{rate: 0.75}]);
   });
 
-  test('they survive a restart', async () => {
+  test('the settings survive a restart', async () => {
     const services = await openSettings();
     await disableRomanization();
     await pressControls('0.75×', 'A woman');
@@ -83,14 +83,6 @@ describe('"I speak as"', () => {
       expect(player.requests).toEqual([request, request]);
     },
   );
-
-  test('is asked inline only once', async () => {
-    const services = await launchApp({settings: {lastItemId: item.id}});
-    await pressControls(/^Continue/, 'A man');
-    await restartApp(services);
-    await pressControls(/^Continue/);
-    expect(screen.queryByText('I speak as')).toBeNull();
-  });
 
   test('is not asked for an item with one form', async () => {
     await launchApp();

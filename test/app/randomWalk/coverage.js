@@ -2,7 +2,7 @@ import LockedScreen from '../../../src/components/LockedScreen';
 import QuizSummary from '../../../src/features/practice/QuizSummary';
 import GradePanel from '../../../src/features/review/GradePanel';
 import LoadErrorScreen from '../../../src/features/shell/LoadErrorScreen';
-import {readCollection} from '../../appDriver';
+import {readCollection} from '../../fixtures/storedData';
 import {observeCalls} from './device';
 import {findProps} from './view';
 

@@ -1,8 +1,8 @@
 import {EventEmitter} from 'node:events';
 import {render, screen} from '@testing-library/react-native';
 import {delay, noop} from 'es-toolkit';
-import {BackHandler} from 'react-native';
 import App from '../../../App';
+import {mockBackHandler} from '../../nativeDoubles/backHandler';
 import {createTestServices} from '../../standIns';
 
 const LATENCY_MS = 80;
@@ -39,7 +39,6 @@ export const observeCalls = (service, methodName, listener) => {
 export const createDevice = () => {
   const services = createTestServices({settings: {onboarded: false}});
   const events = new EventEmitter();
-  const backListeners = new Set();
   let processId = 0;
 
   const addLatency =
@@ -60,13 +59,6 @@ export const createDevice = () => {
     }
   }
 
-  jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((eventName, listener) => {
-      backListeners.add(listener);
-      return {remove: () => backListeners.delete(listener)};
-    });
-
   const device = {
     services,
     events,
@@ -77,7 +69,7 @@ export const createDevice = () => {
       services.appState.setForeground(isForeground);
     },
 
-    pressSystemBack: () => [...backListeners].findLast(listener => listener()),
+    pressSystemBack: mockBackHandler(),
 
     launchApp: () => {
       processId += 1;

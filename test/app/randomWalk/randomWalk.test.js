@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {installFakeClock} from '../../fakeClock';
 import {runWalk} from './runWalk';
 
 // Animation frames would take a third of the run time.
@@ -11,6 +12,7 @@ jest.mock('react-native-reanimated', () => ({
 const SEED = Number(process.env.WALK_SEED ?? 1);
 const WALK_TIMEOUT_MS = 15 * 60 * 1000;
 
+beforeEach(installFakeClock);
 afterEach(() => jest.restoreAllMocks());
 
 describe(`the random walk with seed ${SEED}`, () => {

@@ -9,7 +9,7 @@ import {
 } from '../../appDriver';
 import {createFavorites} from '../../fixtures/storedData';
 import {CLIP_DURATION_MS} from '../../standIns/audio';
-import {createGuideRequests} from './guideRequests';
+import {createGuideRequests} from '../playerRequests';
 
 const [firstItem, secondItem] = getCategoryItems('phrase_greetings');
 const word = getItem('word_family_01');

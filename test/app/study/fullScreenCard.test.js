@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {getItem} from '../../../src/catalog';
 import {getBundledSource} from '../../../src/catalog/media';
 import {
+  expirePremium,
   getControl,
   launchApp,
-  performAction,
   pressControls,
 } from '../../appDriver';
 
@@ -51,9 +51,8 @@ describe('the full-screen card', () => {
   });
 
   test('hides a premium item when premium lapses', async () => {
-    const {appState, billing} = await openCard(premiumItem, {isPremium: true});
-    billing.setState({entitlement: 'expired'});
-    await performAction(() => appState.setForeground(true));
+    const services = await openCard(premiumItem, {isPremium: true});
+    await expirePremium(services);
 
     expect(screen.queryByText(premiumItem.hindi)).toBeNull();
   });

@@ -12,7 +12,7 @@ import {
 } from '../../appDriver';
 import {createDueReviewCards} from '../../fixtures/storedData';
 import {CLIP_DURATION_MS} from '../../standIns/audio';
-import {createGuideRequests} from './guideRequests';
+import {createGuideRequests} from '../playerRequests';
 
 const [hello] = getCategoryItems('phrase_greetings');
 

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import {getCategoryItems, getItem} from '../../../src/catalog';
 import {
+  expirePremium,
   getControl,
   launchApp,
   performAction,
@@ -88,14 +89,13 @@ describe('Review', () => {
   });
 
   test('drops a card that becomes locked during the session', async () => {
-    const {appState, billing} = await launchWithDueItems([premiumItem, hello], {
+    const services = await launchWithDueItems([premiumItem, hello], {
       isPremium: true,
     });
     await pressControls('Review');
     expect(screen.getByText(premiumItem.english)).toBeOnTheScreen();
 
-    billing.setState({entitlement: 'expired'});
-    await performAction(() => appState.setForeground(true));
+    await expirePremium(services);
     expect(screen.getByText(hello.english)).toBeOnTheScreen();
     expect(screen.getByText('1 / 1')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import sounds from '../../../src/catalog/data/sounds.json';
 import {advanceTime, launchApp, pressControls} from '../../appDriver';
 import {CLIP_DURATION_MS} from '../../standIns/audio';
-import {createGuideRequests} from './guideRequests';
+import {createGuideRequests} from '../playerRequests';
 
 const [letter] = sounds.groups[0].letters;
 const [{first, second}] = sounds.contrasts[0].pairs;

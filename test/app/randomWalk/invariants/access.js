@@ -4,7 +4,7 @@ import {difference, partition} from 'es-toolkit';
 import {allCategories, allItems} from '../../../../src/catalog';
 import LockedScreen from '../../../../src/components/LockedScreen';
 import Question from '../../../../src/features/practice/Question';
-import {readCollection} from '../../../appDriver';
+import {readCollection} from '../../../fixtures/storedData';
 import {observeCalls, observeResults} from '../device';
 import {findProps} from '../view';
 

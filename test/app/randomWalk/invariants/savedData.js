@@ -2,7 +2,7 @@ import {mapValues, pickBy} from 'es-toolkit';
 import RecordControl from '../../../../src/components/audio-panel/RecordControl';
 import FavoriteButton from '../../../../src/components/FavoriteButton';
 import DeleteRecordingsRow from '../../../../src/features/settings/DeleteRecordingsRow';
-import {readCollection} from '../../../appDriver';
+import {readCollection} from '../../../fixtures/storedData';
 import {observeCalls, observeResults} from '../device';
 import {findProps, getLabel, listAncestors} from '../view';
 import {createCollectionModel} from './collectionModel';

@@ -4,7 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {launchApp, performAction, pressControls} from '../../appDriver';
+import {launchApp, performAction, pressControls} from '../appDriver';
 
 /** Launches the app, opens `itemId` from the Continue card, and returns the services. */
 export const openItem = async (itemId, settings) => {
@@ -30,6 +30,3 @@ export const listRowTitles = () =>
   screen
     .queryAllByLabelText(/ favorites: /)
     .map(({props}) => props.accessibilityLabel.split(' favorites: ')[1]);
-
-export const listPlayedSources = player =>
-  player.requests.map(({source}) => source);

@@ -1,4 +1,3 @@
-import {parse} from 'node:path';
 import {createTestServices} from '../../../test/standIns';
 import {createAppStore} from '../../store/createAppStore';
 import {createControllers} from '../createControllers';
@@ -30,9 +29,6 @@ export const restartApp = app => {
   app.stopApp();
   return startControllers(app.services);
 };
-
-export const listRequestedKeys = app =>
-  app.services.files.requestedUrls.map(url => parse(url).name);
 
 export const listCachedKeys = app => Object.keys(app.getState().mediaCache);
 
