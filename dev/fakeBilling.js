@@ -6,7 +6,7 @@ import {createBillingError} from '../src/services/billingError';
 
 export const FAKE_BILLING_STORAGE_KEY = 'boliye-dev/billing';
 
-export const FAKE_PLANS = [
+const FAKE_PLANS = [
   {
     productId: 'premium_yearly',
     title: 'Yearly',

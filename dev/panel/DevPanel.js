@@ -24,8 +24,8 @@ const DevPanel = ({billing}) => {
   return (
     <>
       <Pressable
-        accessibilityLabel="Developer panel"
-        accessibilityRole="button"
+        aria-label="Developer panel"
+        role="button"
         onPress={() => setIsOpen(true)}
         style={styles.handle}>
         <View style={styles.handleBar} />
@@ -35,7 +35,7 @@ const DevPanel = ({billing}) => {
           <ScrollView
             contentContainerStyle={styles.content}
             style={styles.card}>
-            <Text accessibilityRole="header" style={styles.title}>
+            <Text role="heading" style={styles.title}>
               Fake store
             </Text>
             {BILLING_CONTROLS.map(({field, options, title}) => (
@@ -52,7 +52,7 @@ const DevPanel = ({billing}) => {
               leave the Paywall or return to the foreground.
             </Text>
             <PanelButton
-              accessibilityRole="button"
+              role="button"
               label="Close panel"
               onPress={handleClose}
             />

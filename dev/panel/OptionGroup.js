@@ -4,13 +4,13 @@ import PanelButton from './PanelButton';
 import {PANEL_COLORS} from './panelColors';
 
 const OptionGroup = ({onSelect, options, selectedValue, title}) => (
-  <View accessibilityLabel={title} accessibilityRole="radiogroup">
+  <View aria-label={title} role="radiogroup">
     <Text style={styles.title}>{title}</Text>
     <View style={styles.options}>
       {options.map(({label, value}) => (
         <PanelButton
           key={label}
-          accessibilityRole="radio"
+          role="radio"
           aria-checked={value === selectedValue}
           isSelected={value === selectedValue}
           label={label}
