@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {getMediaErrorMessage} from '../../components/MediaNotice';
 import {formatCount} from '../../domain/format';
 import {
@@ -22,8 +23,10 @@ const getMediaReason = (status, quizType) => {
 /** `disabledReason` says why an unlocked quiz cannot start, and is null when it can. */
 export const useQuizAvailability = ({categoryId, quizType}) => {
   const isLocked = useIsLocked({categoryId, quizType});
-  const items = useAccessibleItems(useItemSet(categoryId)).filter(item =>
-    isItemEligible(item, quizType),
+  const accessibleItems = useAccessibleItems(useItemSet(categoryId));
+  const items = useMemo(
+    () => accessibleItems.filter(item => isItemEligible(item, quizType)),
+    [accessibleItems, quizType],
   );
   const mediaStatus = useAppStore(state =>
     selectQuizMediaStatus(state, items, quizType),
