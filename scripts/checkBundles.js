@@ -1,12 +1,12 @@
 // Usage: npm run build, which exports to dist/ and then runs this check.
 import {measureBundles} from './bundles/measureBundles';
-import {formatMegabytes, validateBundle} from './bundles/validateBundle';
+import {formatBundleSize, validateBundle} from './bundles/validateBundle';
 
 const bundles = measureBundles('dist');
 
 for (const {assetBytes, assetCount, bytecodeBytes, platform} of bundles) {
   console.log(
-    `${platform}: ${formatMegabytes(bytecodeBytes)} of bytecode, ${formatMegabytes(assetBytes)} in ${assetCount} assets`,
+    `${platform}: ${formatBundleSize(bytecodeBytes)} of bytecode, ${formatBundleSize(assetBytes)} in ${assetCount} assets`,
   );
 }
 

@@ -4,12 +4,12 @@ export const MAX_ASSET_BYTES = 6e6;
 const ENTRY_PATH = '/index.js';
 const FORBIDDEN_PATH_PATTERN = /^\/(dev|media)\//;
 
-export const formatMegabytes = bytes => `${(bytes / 1e6).toFixed(2)} MB`;
+export const formatBundleSize = bytes => `${(bytes / 1e6).toFixed(2)} MB`;
 
 const validateSize = (name, bytes, maxBytes) =>
   bytes > maxBytes
     ? [
-        `${name} size ${formatMegabytes(bytes)} exceeds ${formatMegabytes(maxBytes)}`,
+        `${name} size ${formatBundleSize(bytes)} exceeds ${formatBundleSize(maxBytes)}`,
       ]
     : [];
 
