@@ -69,10 +69,9 @@ export const createRecordingController = ({
     }
     playback.stopPlayback();
     store.getState().setIsRecording(true);
-    const levels = [];
+
     const capture = await recorder.record({
-      onProgress: ({durationMs, level}) => {
-        levels.push(level);
+      onProgress: ({durationMs, levels}) => {
         store
           .getState()
           .setMeter({durationMs, peaks: computeMeterPeaks(levels)});

@@ -17,4 +17,11 @@ export const appState = {
     });
     return () => subscription.remove();
   },
+
+  subscribeToBackground: listener =>
+    appState.subscribe(isForeground => {
+      if (!isForeground) {
+        listener();
+      }
+    }),
 };

@@ -2,7 +2,7 @@ import {MAX_RECORDING_MS, METERING_INTERVAL_MS} from '../config/recording';
 
 // iOS can drop `forDuration`. The margin lets the native stop complete first,
 // because Android does not synchronize two stops.
-export const JS_LIMIT_MS = MAX_RECORDING_MS + 1000;
+export const FALLBACK_TIMEOUT_MS = MAX_RECORDING_MS + 1000;
 
 const convertToLinearLevel = decibels =>
   Number.isFinite(decibels) ? Math.min(10 ** (decibels / 20), 1) : 0;
@@ -28,10 +28,9 @@ export const monitorRecording = async ({
       const status = nativeRecorder.getStatus();
       // On iOS, `status.isRecording` stays true if the system stops the recorder.
       if (nativeRecorder.isRecording) {
-        const level = convertToLinearLevel(status.metering);
-        levels.push(level);
+        levels.push(convertToLinearLevel(status.metering));
         durationMs = Math.min(status.durationMillis, MAX_RECORDING_MS);
-        onProgress?.({durationMs, level});
+        onProgress?.({durationMs, levels});
       } else if (status.canRecord) {
         // An interruption pauses the recorder and emits no event.
         resolve();
@@ -52,7 +51,7 @@ export const monitorRecording = async ({
       handleFinish,
     );
     intervalId = setInterval(pollStatus, METERING_INTERVAL_MS);
-    timeoutId = setTimeout(resolve, JS_LIMIT_MS);
+    timeoutId = setTimeout(resolve, FALLBACK_TIMEOUT_MS);
   });
 
   try {

@@ -79,11 +79,7 @@ export const createPlayer = ({appState, audioSession}) => {
   };
 
   nativePlayer.addListener('playbackStatusUpdate', handleStatus);
-  appState.subscribe(isForeground => {
-    if (!isForeground) {
-      stop();
-    }
-  });
+  appState.subscribeToBackground(stop);
 
   return {play, stop};
 };

@@ -80,11 +80,7 @@ const createRecorder = ({appState, audioSession, nativeRecorder}) => {
     const stopPromise = new Promise(resolve => {
       resolveStopPromise = resolve;
     });
-    const unsubscribe = appState.subscribe(isForeground => {
-      if (!isForeground) {
-        stop();
-      }
-    });
+    const unsubscribe = appState.subscribeToBackground(stop);
 
     try {
       await audioSession.applyRecordingMode();

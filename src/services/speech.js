@@ -52,11 +52,7 @@ export const createSpeech = ({appState, audioSession}) => {
     return request.promise;
   };
 
-  appState.subscribe(isForeground => {
-    if (!isForeground) {
-      stop();
-    }
-  });
+  appState.subscribeToBackground(stop);
 
   return {findHindiVoiceId, speak, stop};
 };

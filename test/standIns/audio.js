@@ -87,7 +87,7 @@ export const createFakeRecorder = ({appState, files}) => {
       const getDurationMs = () => levels.length * METERING_INTERVAL_MS;
       const timer = setInterval(() => {
         levels.push(Math.abs(Math.sin(levels.length)));
-        onProgress({durationMs: getDurationMs(), level: levels.at(-1)});
+        onProgress({durationMs: getDurationMs(), levels});
         if (getDurationMs() >= MAX_RECORDING_MS) {
           recorder.stop();
         }

@@ -81,7 +81,7 @@ test.each([
     await recordClip(50, {onProgress});
     expect(onProgress).toHaveBeenCalledWith({
       durationMs: 50,
-      level: expect.closeTo(expected),
+      levels: [expect.closeTo(expected)],
     });
   },
 );

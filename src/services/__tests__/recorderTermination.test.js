@@ -5,7 +5,7 @@ import {audioDevice} from '../../../test/nativeDoubles/audioDevice';
 import {PREPARE_DURATION_MS} from '../../../test/nativeDoubles/AudioRecorder';
 import {CACHE_URI, listDiskFiles} from '../../../test/nativeDoubles/disk';
 import {MAX_RECORDING_MS, METERING_INTERVAL_MS} from '../../config/recording';
-import {JS_LIMIT_MS} from '../monitorRecording';
+import {FALLBACK_TIMEOUT_MS} from '../monitorRecording';
 import {setUpRecorder} from './setUpRecorder';
 
 jest.mock('expo-audio', () => require('../../../test/nativeDoubles/expoAudio'));
@@ -26,7 +26,7 @@ test('the JS limit ends a recording whose native limit was dropped', async () =>
   const {nativeRecorder, startRecording} = setUpRecorder();
   const {recording} = await startRecording(0);
   nativeRecorder.dropDurationLimit();
-  await jest.advanceTimersByTimeAsync(JS_LIMIT_MS);
+  await jest.advanceTimersByTimeAsync(FALLBACK_TIMEOUT_MS);
   expect(await recording).toMatchObject({durationMs: MAX_RECORDING_MS});
   expect(nativeRecorder.state).toBe('idle');
 });
@@ -52,7 +52,7 @@ test('an input that the system stops ends a recording', async () => {
   const {nativeRecorder, startRecording} = setUpRecorder();
   const {recording} = await startRecording(1000);
   nativeRecorder.isInputActive = false;
-  await jest.advanceTimersByTimeAsync(JS_LIMIT_MS);
+  await jest.advanceTimersByTimeAsync(FALLBACK_TIMEOUT_MS);
   expect(await recording).toMatchObject({durationMs: 1000});
 });
 
@@ -99,7 +99,7 @@ test('polling stops when the recording ends', async () => {
   const {nativeRecorder, recordClip} = setUpRecorder();
   await recordClip(500);
   const getStatus = jest.spyOn(nativeRecorder, 'getStatus');
-  await jest.advanceTimersByTimeAsync(JS_LIMIT_MS);
+  await jest.advanceTimersByTimeAsync(FALLBACK_TIMEOUT_MS);
   expect(getStatus).not.toHaveBeenCalled();
 });
 
