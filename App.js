@@ -23,6 +23,7 @@ import {SoundsScreen} from './src/features/sounds';
 import {AppContext} from './src/hooks/appContext';
 import {useSetting} from './src/hooks/useSetting';
 import {createAppStore} from './src/store/createAppStore';
+import {ThemeProvider} from './src/theme';
 
 const Stack = createNativeStackNavigator();
 
@@ -41,7 +42,7 @@ const Routes = () => {
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'fade' : 'default',
-        // The iOS back gesture stays at the left edge, clear of the swipe between items.
+        // The iOS back gesture starts only at the left edge, so it cannot conflict with a swipe.
         fullScreenGestureEnabled: false,
       }}>
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -82,10 +83,12 @@ const App = ({services}) => {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppContext value={context}>
-          <AppShell>
-            <Routes />
-            <DownloadOfferSheet />
-          </AppShell>
+          <ThemeProvider>
+            <AppShell>
+              <Routes />
+              <DownloadOfferSheet />
+            </AppShell>
+          </ThemeProvider>
         </AppContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -32,6 +32,8 @@ const createPlatformProject = platform => ({
 
 module.exports = {
   testTimeout: 120000,
+  // A worker retains memory from each whole-app test file that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),

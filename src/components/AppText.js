@@ -1,15 +1,17 @@
-import {StyleSheet, Text, useWindowDimensions} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   getMaxFontScale,
   textVariants,
   useColors,
+  useDimensions,
 } from '../theme';
 
 /** `color` is a theme token. `isCompact` limits font scaling where space is fixed. */
 const AppText = ({
   variant = 'callout',
   color = 'text',
+  lineHeightRatio = 1.4,
   allowFontScaling = true,
   isCentered,
   isCompact,
@@ -17,15 +19,18 @@ const AppText = ({
   ...textProps
 }) => {
   const colors = useColors();
-  const {fontScale} = useWindowDimensions();
-  const {fontSize, lineHeight, ...textStyle} = StyleSheet.flatten([
+  const {fontScale} = useDimensions();
+  const textStyle = StyleSheet.flatten([
     textVariants[variant],
     {color: colors[color]},
     isCentered && styles.centered,
     style,
   ]);
-  const maxScale = isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(fontSize);
+  const maxScale = isCompact
+    ? COMPACT_FONT_SCALE
+    : getMaxFontScale(textStyle.fontSize);
   const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
+  const fontSize = textStyle.fontSize * scale;
 
   // Android scales lineHeight independently of fontSize, which can clip
   // Devanagari marks, so both are scaled here instead.
@@ -34,8 +39,8 @@ const AppText = ({
       allowFontScaling={false}
       style={{
         ...textStyle,
-        fontSize: fontSize * scale,
-        lineHeight: lineHeight * scale,
+        fontSize,
+        lineHeight: fontSize * lineHeightRatio,
       }}
       {...textProps}
     />

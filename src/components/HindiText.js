@@ -7,15 +7,9 @@ export const HINDI_LINE_HEIGHT = 1.6;
 const HindiText = ({size = 20, style, ...textProps}) => (
   <AppText
     accessibilityLanguage="hi"
+    lineHeightRatio={HINDI_LINE_HEIGHT}
 
-    style={[
-      {
-        fontFamily: fontFamilies.hindi,
-        fontSize: size,
-        lineHeight: size * HINDI_LINE_HEIGHT,
-      },
-      style,
-    ]}
+    style={[{fontFamily: fontFamilies.hindi, fontSize: size}, style]}
     {...textProps}
   />
 );

@@ -36,7 +36,7 @@ const ItemHeadline = ({form, english}) => {
 
 const styles = StyleSheet.create({
   container: {alignSelf: 'stretch', gap: 2},
-  largeLine: {fontSize: 19, lineHeight: 27},
+  largeLine: {fontSize: 19},
 });
 
 export default ItemHeadline;

@@ -7,16 +7,7 @@ import {
   selectMediaStatus,
 } from '../store/mediaSlice';
 import Banner from './Banner';
-
-/** `status` is an error status of a media file, and `medium` is 'audio' or 'image'. */
-export const getMediaErrorMessage = (status, medium) => {
-  if (status === 'diskFull') {
-    return 'Your phone is out of space. Free some up to download audio.';
-  }
-  return medium === 'image'
-    ? 'Pictures need a connection the first time.'
-    : 'Audio needs a connection the first time.';
-};
+import {getMediaErrorMessage} from './mediaErrorMessage';
 
 const selectMessage = (state, audioKeys, imageKeys) => {
   // Avoids a scan of a long list on every store update.

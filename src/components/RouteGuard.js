@@ -9,7 +9,7 @@ import LockedScreen from './LockedScreen';
  * open, and stops a screen's audio when it is locked, covered or closed.
  */
 const RouteGuard = ({route, children}) => {
-  const {playback, recording} = useControllers();
+  const {stopAudio} = useControllers();
   // A quiz that has started may finish.
   const isLocked = useIsLocked(route.params ?? {}) && route.name !== 'Quiz';
   const isActive = useIsFocused() && !isLocked;
@@ -17,12 +17,9 @@ const RouteGuard = ({route, children}) => {
   // A layout effect's cleanup runs before the next screen's effects start their own audio.
   useLayoutEffect(() => {
     if (isActive) {
-      return () => {
-        playback.stopPlayback();
-        recording.stopRecording();
-      };
+      return stopAudio;
     }
-  }, [isActive, playback, recording]);
+  }, [isActive, stopAudio]);
 
   return isLocked ? <LockedScreen /> : children;
 };

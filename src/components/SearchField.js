@@ -10,6 +10,8 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import Surface from './Surface';
 
+export const CATALOG_SEARCH_LABEL = 'Search English or Hindi';
+
 const SearchField = ({label, value, onChangeText, autoFocus}) => {
   const colors = useColors();
 
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
+    // The surrounding field is the visible control.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

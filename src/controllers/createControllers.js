@@ -62,6 +62,12 @@ export const createControllers = ({services, recorder, store}) => {
     store,
   });
 
+  /** Also cancels a recording that is still waiting for its permission check. */
+  const stopAudio = () => {
+    playback.stopPlayback();
+    recording.stopRecording();
+  };
+
   return {
     autoplay,
     downloads,
@@ -70,6 +76,7 @@ export const createControllers = ({services, recorder, store}) => {
     mediaCache,
     playback,
     recording,
+    stopAudio,
     systemSettings,
   };
 };

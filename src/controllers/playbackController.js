@@ -1,6 +1,6 @@
 import {omit} from 'es-toolkit';
 import {selectUsesDeviceVoice} from '../store/playbackSlice';
-import {SLOW_SPEED} from '../store/settingsSlice';
+import {SLOW_SPEED} from '../config/settings';
 
 /**
  * Plays one thing at a time. Each play resolves to 'finished', 'cancelled' or

@@ -63,3 +63,6 @@ const requiresPremium = target =>
 /** The single access rule. `target` is an item or a route's params. */
 export const canAccess = (target, isPremium) =>
   isPremium || !requiresPremium(target);
+
+export const filterAccessibleItems = (items, isPremium) =>
+  items.filter(item => canAccess(item, isPremium));

@@ -15,7 +15,7 @@ export const areTilesCorrect = (tiles, solution) =>
 
 const createPuzzle = (tiles, solution, random) => {
   const shuffled = shuffleArray(tiles, random);
-  // One swap with a different tile always unsolves it, whereas reshuffling may never.
+  // A swap of two different tiles always changes the order, whereas a reshuffle may not.
   if (areTilesCorrect(shuffled.slice(0, solution.length), solution)) {
     const index = shuffled.findIndex(tile => tile.text !== solution[0]);
     [shuffled[0], shuffled[index]] = [shuffled[index], shuffled[0]];

@@ -3,7 +3,7 @@ import {createEmptyCard, fsrs, Rating} from 'ts-fsrs';
 import {getItem} from '../catalog';
 import {canAccess} from './access';
 
-export const MAX_SESSION_CARD_COUNT = 20;
+const MAX_SESSION_CARD_COUNT = 20;
 
 const LEARNED_DAY_COUNT = 2;
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
-import {canAccess} from '../domain/access';
+import {canAccess, filterAccessibleItems} from '../domain/access';
 import {selectIsPremium} from '../store/entitlementSlice';
 import {useAppStore, useGetState} from './appContext';
 
@@ -28,7 +28,7 @@ export const useOpenRoute = () => {
 export const useAccessibleItems = items => {
   const isPremium = useAppStore(selectIsPremium);
   return useMemo(
-    () => items.filter(item => canAccess(item, isPremium)),
+    () => filterAccessibleItems(items, isPremium),
     [isPremium, items],
   );
 };

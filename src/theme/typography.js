@@ -20,14 +20,14 @@ export const fontAssets = {
 const {regular, bold} = fontFamilies;
 
 export const textVariants = {
-  title: {fontFamily: bold, fontSize: 28, lineHeight: 36},
-  heading: {fontFamily: bold, fontSize: 22, lineHeight: 30},
-  body: {fontFamily: regular, fontSize: 17, lineHeight: 24},
-  bodyBold: {fontFamily: bold, fontSize: 17, lineHeight: 24},
-  callout: {fontFamily: regular, fontSize: 15, lineHeight: 21},
-  calloutBold: {fontFamily: bold, fontSize: 15, lineHeight: 21},
-  caption: {fontFamily: regular, fontSize: 13, lineHeight: 18},
-  captionBold: {fontFamily: bold, fontSize: 13, lineHeight: 18},
+  title: {fontFamily: bold, fontSize: 28},
+  heading: {fontFamily: bold, fontSize: 22},
+  body: {fontFamily: regular, fontSize: 17},
+  bodyBold: {fontFamily: bold, fontSize: 17},
+  callout: {fontFamily: regular, fontSize: 15},
+  calloutBold: {fontFamily: bold, fontSize: 15},
+  caption: {fontFamily: regular, fontSize: 13},
+  captionBold: {fontFamily: bold, fontSize: 13},
 };
 
 /** Body text can double, and larger text grows by the same number of points. */

@@ -1,5 +1,5 @@
 import {useGuideAudio} from '../../hooks/useGuideAudio';
-import {SLOW_SPEED} from '../../store/settingsSlice';
+import {SLOW_SPEED} from '../../config/settings';
 import AudioControl from './AudioControl';
 
 const NORMAL_PROPS = {label: 'Play', icon: 'play', variant: 'primary'};

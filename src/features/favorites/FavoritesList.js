@@ -13,7 +13,7 @@ const FavoritesList = ({items}) => {
   const getState = useGetState();
   const countsByKind = countBy(items, item => item.kind);
 
-  // The row disappears, so a mistaken tap needs an Undo.
+  // The row disappears, so an accidental removal needs an Undo.
   const handleFavoriteRemove = useCallback(
     item => {
       const state = getState();

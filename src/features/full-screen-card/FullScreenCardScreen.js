@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {getItem} from '../../catalog';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -12,13 +12,13 @@ import ScreenHeader from '../../components/ScreenHeader';
 import {getSpokenForm} from '../../domain/spokenForm';
 import {useGuideAudio} from '../../hooks/useGuideAudio';
 import {useWakeLock} from '../../hooks/useWakeLock';
-import {spacing} from '../../theme';
+import {spacing, useDimensions} from '../../theme';
 import {computeFontSize} from './computeFontSize';
 
 const FullScreenCardScreen = ({route}) => {
   const item = getItem(route.params.itemId);
   const form = getSpokenForm(item, route.params.isFeminine);
-  const {width, height} = useWindowDimensions();
+  const {width, height} = useDimensions();
   const fontSize = computeFontSize(form.hindi, {
     width: width - 2 * spacing.screen,
     height: height / 2,

@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import {useSetting} from '../../hooks/useSetting';
-import {SPEAKER_GENDER_OPTIONS} from '../../store/settingsSlice';
+import {SPEAKER_GENDER_OPTIONS} from '../../config/settings';
 import {MIN_TOUCH_SIZE} from '../../theme';
 
 const SpeakerGenderPrompt = () => {

@@ -12,7 +12,7 @@ import {useItemPrefetch} from '../../hooks/useMedia';
  */
 export const useItemSequence = ({itemId, itemIds, listName, direction = 0}) => {
   const navigation = useNavigation();
-  const {playback, recording} = useControllers();
+  const {stopAudio} = useControllers();
   const isRecording = useAppStore(state => state.isRecording);
   const updateSettings = useAppStore(state => state.updateSettings);
   const item = getItem(itemId);
@@ -30,9 +30,7 @@ export const useItemSequence = ({itemId, itemIds, listName, direction = 0}) => {
   }, [item, updateSettings]);
 
   const openAdjacentItem = offset => {
-    playback.stopPlayback();
-    // A recording can still be waiting for its permission check.
-    recording.stopRecording();
+    stopAudio();
     navigation.setParams({itemId: items[index + offset].id, direction: offset});
   };
 

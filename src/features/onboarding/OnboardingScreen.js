@@ -1,17 +1,17 @@
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import {useAppStore} from '../../hooks/appContext';
-import {spacing} from '../../theme';
+import {spacing, useDimensions} from '../../theme';
 import OnboardingPage from './OnboardingPage';
 import PageIndicator from './PageIndicator';
 import {PAGES} from './pages';
 
 const OnboardingScreen = ({navigation}) => {
-  const {width} = useWindowDimensions();
+  const {width} = useDimensions();
   const isMotionReduced = useReducedMotion();
   const updateSettings = useAppStore(state => state.updateSettings);
   const pagerRef = useRef(null);

@@ -17,13 +17,13 @@ const OfferContent = ({onClose}) => {
   const offerProps =
     cachedBytes < totalBytes
       ? {
-          message: `Everything is unlocked. Save all audio and pictures (${formatFileSize(totalBytes - cachedBytes)}) to learn without a connection.`,
+          message: `Save all audio and pictures (${formatFileSize(totalBytes - cachedBytes)}) to learn without a connection.`,
           confirmLabel: 'Download everything',
           cancelLabel: 'Not now',
           onConfirm: handleDownload,
         }
       : {
-          message: 'Everything is unlocked, and already on this phone.',
+          message: 'All audio and pictures are already on this phone.',
           confirmLabel: 'Continue',
           onConfirm: onClose,
         };
@@ -32,7 +32,7 @@ const OfferContent = ({onClose}) => {
     <ConfirmationSheet
       illustration="party_popper"
       tint="greenTint"
-      title="Welcome to Premium"
+      title="Premium is unlocked"
       onCancel={onClose}
       {...offerProps}
     />

@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import {useAppStore, useControllers} from '../../hooks/appContext';
 import {selectIsPlaying} from '../../store/playbackSlice';
-import {SLOW_SPEED} from '../../store/settingsSlice';
+import {SLOW_SPEED} from '../../config/settings';
 import {radii} from '../../theme';
 
 /** Plays `form` on mount and on request, and reports whether the last attempt failed. */

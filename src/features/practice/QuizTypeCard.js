@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import Chevron from '../../components/Chevron';
 import IllustrationTile from '../../components/IllustrationTile';
 import LockBadge from '../../components/LockBadge';
 import Row from '../../components/Row';
@@ -58,9 +58,7 @@ const QuizTypeCard = ({quiz}) => {
           </AppText>
         </View>
         {isLocked && <LockBadge />}
-        {!isLocked && !isDisabled && (
-          <Icon name="chevron-forward" size={20} color="textSecondary" />
-        )}
+        {!isLocked && !isDisabled && <Chevron />}
       </Row>
     </Card>
   );

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   },
   ring: {position: 'absolute', transform: [{rotate: '-90deg'}]},
   score: {alignItems: 'baseline'},
-  correctCount: {fontSize: 46, lineHeight: 60},
+  correctCount: {fontSize: 46},
 });
 
 export default ScoreRing;

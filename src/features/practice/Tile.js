@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 7,
   },
-  // The padding makes up for the thicker bottom border of a tile.
+  // The padding compensates for the thicker bottom border of a tile.
   placeholder: {borderRadius: radii.button, borderWidth: 2, paddingBottom: 2},
   hidden: {opacity: 0},
 });

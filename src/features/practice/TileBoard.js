@@ -42,7 +42,9 @@ const TileBoard = ({question, placedTiles, answer, onChange}) => {
           color="textSecondary"
           size={24}
           style={styles.preview}>
-          {placedTiles.map(tile => tile.text).join('')}
+          {answer?.isCorrect
+            ? question.form.hindi
+            : placedTiles.map(tile => tile.text).join('')}
         </HindiText>
       ) : (
         <Surface color="border" style={styles.divider} />

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {scoreAnswers} from '../../domain/quiz';
 import {useControllers, useGetState} from '../../hooks/appContext';
 import {selectAudioStatus} from '../../store/mediaSlice';
-import {createQuestionsFromState} from './quizSelectors';
+import {createQuestionsFromState} from './quizState';
 
 /** Runs the quiz `{categoryId, quizType}`. `question` is undefined once it has finished. */
 export const useQuizSession = quiz => {

@@ -14,7 +14,7 @@ const createSession = items => ({
 });
 
 const ReviewScreen = () => {
-  const {playback, recording} = useControllers();
+  const {stopAudio} = useControllers();
   const gradeItem = useAppStore(state => state.gradeItem);
   const queue = useReviewQueue();
   const [session, setSession] = useState(() => createSession(queue));
@@ -32,9 +32,7 @@ const ReviewScreen = () => {
   }
 
   const handleGrade = isCorrect => {
-    playback.stopPlayback();
-    // A recording can still be waiting for its permission check.
-    recording.stopRecording();
+    stopAudio();
     gradeItem(item, isCorrect);
     setSession({
       pendingItems: laterItems,

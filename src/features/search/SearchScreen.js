@@ -3,7 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import ItemList from '../../components/ItemList';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import SearchField from '../../components/SearchField';
+import SearchField, {CATALOG_SEARCH_LABEL} from '../../components/SearchField';
 import SearchSuggestions from './SearchSuggestions';
 import {useSearchResults} from './useSearchResults';
 
@@ -16,7 +16,7 @@ const SearchScreen = ({route}) => {
       <ScreenHeader>
         <SearchField
           autoFocus
-          label="Search English or Hindi"
+          label={CATALOG_SEARCH_LABEL}
           value={query}
           onChangeText={setQuery}
         />

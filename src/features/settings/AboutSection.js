@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Constants from 'expo-constants';
-import SettingsRow, {Chevron} from './SettingsRow';
+import Chevron from '../../components/Chevron';
+import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 
 const DocumentRow = ({documentId, ...rowProps}) => {

@@ -2,16 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Chevron from '../../components/Chevron';
 import Icon from '../../components/Icon';
 import LockBadge from '../../components/LockBadge';
-import {getMediaErrorMessage} from '../../components/MediaNotice';
+import {getMediaErrorMessage} from '../../components/mediaErrorMessage';
 import ProgressBar from '../../components/ProgressBar';
 import {formatFileSize, formatMegabytes} from '../../domain/format';
 import {useAppStore, useControllers} from '../../hooks/appContext';
 import {useDownloadSize} from '../../hooks/useDownloadSize';
 import {useSetting} from '../../hooks/useSetting';
 import {selectIsPremium} from '../../store/entitlementSlice';
-import SettingsRow, {Chevron} from './SettingsRow';
+import SettingsRow from './SettingsRow';
 
 const ROW_PROPS = {icon: 'cloud-download-outline', title: 'Download all audio'};
 

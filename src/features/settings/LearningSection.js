@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {Switch} from 'react-native';
+import Chevron from '../../components/Chevron';
 import SegmentedControl from '../../components/SegmentedControl';
 import {useAppStore} from '../../hooks/appContext';
 import {useSetting} from '../../hooks/useSetting';
 import {selectUsesDeviceVoice} from '../../store/playbackSlice';
-import {SLOW_SPEED, SPEAKER_GENDER_OPTIONS} from '../../store/settingsSlice';
+import {SLOW_SPEED, SPEAKER_GENDER_OPTIONS} from '../../config/settings';
 import {useColors} from '../../theme';
-import SettingsRow, {Chevron} from './SettingsRow';
+import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 
 const SPEED_OPTIONS = [1, SLOW_SPEED].map(value => ({
@@ -46,8 +47,8 @@ const LearningSection = () => {
           value={showRoman}
           onValueChange={setShowRoman}
           thumbColor={colors.heroSurface}
-          activeThumbColor={colors.heroSurface}
-          trackColor={{false: colors.textSecondary, true: colors.primary}}
+
+          trackColor={{false: colors.textSecondary, true: colors.green}}
         />
       </SettingsRow>
       <SegmentedRow

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import Chevron from '../../components/Chevron';
 import Spinner from '../../components/Spinner';
 import {formatDate} from '../../domain/format';
 import {useAppStore, useControllers} from '../../hooks/appContext';
 import {useTransaction} from '../../hooks/useTransaction';
 import {selectPremiumStatus} from '../../store/entitlementSlice';
-import SettingsRow, {Chevron} from './SettingsRow';
+import SettingsRow from './SettingsRow';
 import SettingsSection from './SettingsSection';
 
 const INACTIVE_TEXT = {

@@ -47,10 +47,6 @@ const SettingsRow = ({
   );
 };
 
-export const Chevron = () => (
-  <Icon name="chevron-forward" size={18} color="textSecondary" />
-);
-
 const styles = StyleSheet.create({
   row: {
     minHeight: 54,

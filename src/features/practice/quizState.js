@@ -1,4 +1,4 @@
-import {canAccess} from '../../domain/access';
+import {filterAccessibleItems} from '../../domain/access';
 import {getItemSet} from '../../domain/itemSets';
 import {createQuestions} from '../../domain/quiz';
 import {getRequiredMedium, MIN_QUIZ_ITEM_COUNT} from '../../domain/quizTypes';
@@ -40,11 +40,11 @@ export const selectQuizMediaStatus = (state, items, quizType) => {
   return errorStatus ?? 'downloading';
 };
 
-export const createQuestionsFromState = (state, {categoryId, quizType}) => {
-  const isPremium = selectIsPremium(state);
-  return createQuestions({
-    items: getItemSet(categoryId, state.favorites).filter(item =>
-      canAccess(item, isPremium),
+export const createQuestionsFromState = (state, {categoryId, quizType}) =>
+  createQuestions({
+    items: filterAccessibleItems(
+      getItemSet(categoryId, state.favorites),
+      selectIsPremium(state),
     ),
     quizType,
     speakerGender: state.settings.speakerGender,
@@ -52,4 +52,3 @@ export const createQuestionsFromState = (state, {categoryId, quizType}) => {
       selectItemMediaStatus(state, item, quizType) === 'ready',
     random: Math.random,
   });
-};
