@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: radii.card,
   },
-  tallArtwork: {minHeight: 200},
+  tallArtwork: {flexGrow: 0.5, minHeight: 190},
   shortArtwork: {flexDirection: 'row'},
   content: {flexGrow: 1, justifyContent: 'center', gap: 6, padding: 6},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import ItemHeadline from '../../components/ItemHeadline';
 import Row from '../../components/Row';
@@ -26,14 +26,17 @@ const PhraseCard = ({phrase, form, isFeminine, onSwitchForm}) => {
         </Row>
         <FullScreenButton itemId={phrase.id} isFeminine={isFeminine} />
       </Row>
-      <ItemHeadline form={form} english={phrase.english} />
-      <Gloss form={form} gloss={phrase.gloss} />
+      <View style={styles.content}>
+        <ItemHeadline form={form} english={phrase.english} />
+        <Gloss form={form} gloss={phrase.gloss} />
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 4, paddingTop: 10, paddingBottom: 18, borderRadius: radii.sheet},
+  content: {flexGrow: 1, justifyContent: 'center', gap: 4, paddingBottom: 16},
+  card: {flexGrow: 1, gap: 4, paddingTop: 10, borderRadius: radii.sheet},
   chips: {flex: 1, flexWrap: 'wrap'},
 });
 

@@ -8,6 +8,7 @@ import {getTargetCategory} from '../../domain/access';
 import {useAppStore} from '../../hooks/appContext';
 import {useLayout} from '../../hooks/useLayout';
 import {selectPremiumStatus} from '../../store/entitlementSlice';
+import {useDimensions} from '../../theme';
 
 const getOfferTitle = target => {
   const premiumCount = allCategories.filter(
@@ -15,14 +16,15 @@ const getOfferTitle = target => {
   ).length;
   const category = getTargetCategory(target);
   if (category?.tier === 'premium') {
-    return `Unlock ${category.name} and ${premiumCount - 1} more categories`;
+    return `Unlock ${category.name} and ${premiumCount - 1}\u00A0more categories`;
   }
-  return `Unlock every game and ${premiumCount} more categories`;
+  return `Unlock every game and ${premiumCount}\u00A0more categories`;
 };
 
 const PaywallHero = ({target}) => {
   const {isShort} = useLayout();
-  const artworkSize = isShort ? 40 : 110;
+  const {height} = useDimensions();
+  const artworkSize = isShort ? 40 : height / 7;
   const isUnconfirmed = useAppStore(selectPremiumStatus) === 'unconfirmed';
 
   return (
@@ -39,7 +41,8 @@ const PaywallHero = ({target}) => {
         isCentered
         role="heading"
         variant={isShort ? 'bodyBold' : 'title'}
-        color="onAccent">
+        color="onAccent"
+        style={styles.title}>
         {isUnconfirmed
           ? 'Connect to confirm your purchase'
           : getOfferTitle(target)}
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingVertical: 8,
   },
+  title: {maxWidth: 310},
   artwork: {alignItems: 'flex-end'},
 });
 

@@ -1,6 +1,4 @@
-import {View} from 'react-native';
 import {getCategory} from '../../catalog';
-import AppText from '../../components/AppText';
 import ItemsMediaNotice from '../../components/ItemsMediaNotice';
 import MessageScreen from '../../components/MessageScreen';
 import Screen from '../../components/Screen';
@@ -14,6 +12,7 @@ import {
 } from '../../domain/quizTypes';
 import {useFirstCategoryAction} from '../../hooks/useFirstCategoryAction';
 import {useItemSet} from '../../hooks/useItemSet';
+import PracticeHero from './PracticeHero';
 import QuizTypeCard from './QuizTypeCard';
 import {useQuizPrefetch} from './useQuizPrefetch';
 
@@ -45,14 +44,7 @@ const PracticeScreen = ({route}) => {
     <Screen>
       {header}
       <ScreenBody>
-        <View>
-          <AppText role="heading" variant="title">
-            Practice
-          </AppText>
-          <AppText color="textSecondary">
-            Ten questions, at your own pace.
-          </AppText>
-        </View>
+        <PracticeHero categoryId={categoryId} />
         <ItemsMediaNotice items={items} />
         {getQuizTypes(categoryId).map(quizType => (
           <QuizTypeCard key={quizType} quiz={{categoryId, quizType}} />

@@ -8,8 +8,12 @@ import RomanText from '../../components/RomanText';
 import WordPicture from '../../components/WordPicture';
 import {QuizType} from '../../domain/quizTypes';
 import {useLayout} from '../../hooks/useLayout';
-import {radii} from '../../theme';
+import {radii, useDimensions} from '../../theme';
 import AudioPrompt from './AudioPrompt';
+
+// The header, four options, the feedback panel and the safe areas. The prompt takes the rest.
+const RESERVED_HEIGHT = 712;
+const MIN_PROMPT_HEIGHT = 96;
 
 const ListeningPrompt = ({question, isShort, onAudioErrorChange}) => (
   <View style={[styles.centered, !isShort && styles.tallListeningPrompt]}>
@@ -81,19 +85,21 @@ const PROMPTS = {
 
 const Prompt = ({quizType, ...promptProps}) => {
   const {isShort} = useLayout();
+  const {height} = useDimensions();
+  const minHeight = Math.max(MIN_PROMPT_HEIGHT, height - RESERVED_HEIGHT);
   const TypePrompt = PROMPTS[quizType];
 
   return (
-    <View style={!isShort && styles.tallPrompt}>
+    <View style={!isShort && [styles.tallPrompt, {minHeight}]}>
       <TypePrompt isShort={isShort} {...promptProps} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  tallPrompt: {minHeight: 132, marginBottom: 6},
+  tallPrompt: {marginBottom: 6},
   tallListeningPrompt: {minHeight: 176},
-  meaningCard: {minHeight: 60, paddingVertical: 8},
+  meaningCard: {minHeight: 72, paddingVertical: 8},
   wordCard: {
     flexDirection: 'row',
     gap: 18,
