@@ -1,12 +1,16 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../App';
 import {DOUBLE_TAP_INTERVAL_MS} from '../src/components/TapGuard';
+import {createSeededRandom} from '../src/domain/__tests__/seededRandom';
 import {installFakeClock} from './fakeClock';
 import {createLabelPattern} from './labelPattern';
 import {createTestServices} from './standIns';
 
-// Importing this module puts the test file on fake timers.
-beforeEach(installFakeClock);
+// Importing this module gives the test file fake timers and repeatable quiz questions.
+beforeEach(() => {
+  installFakeClock();
+  Math.random = createSeededRandom(1);
+});
 
 export const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));

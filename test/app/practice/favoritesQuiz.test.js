@@ -51,6 +51,14 @@ describe('Practice from Favorites', () => {
     expect(getControl('Meaning to Hindi, Save 1 more item')).toBeDisabled();
   });
 
+  test('says that Premium would unlock more favorites', async () => {
+    await openChooser([...phrases.slice(0, 3), ...premiumItems]);
+
+    expect(getControl('Meaning to Hindi')).toHaveTextContent(
+      /or unlock Premium/,
+    );
+  });
+
   test('a purchase returns to the chooser when the type has too few items', async () => {
     await openChooser(phrases);
     await pressControls('Word builder', /^Buy for/, 'Not now');
