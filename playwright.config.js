@@ -9,6 +9,7 @@ module.exports = defineConfig({
   expect: {timeout: 20000},
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   projects: [
     {name: 'e2e', testMatch: '*.spec.js'},
