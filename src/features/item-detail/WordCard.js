@@ -6,12 +6,20 @@ import Card from '../../components/Card';
 import ItemHeadline from '../../components/ItemHeadline';
 import Surface from '../../components/Surface';
 import WordPicture from '../../components/WordPicture';
+import {useAppStore} from '../../hooks/appContext';
 import {useLayout} from '../../hooks/useLayout';
+import {isErrorStatus, selectMediaStatus} from '../../store/mediaSlice';
 import {getTint, radii} from '../../theme';
 import FullScreenButton from './FullScreenButton';
 
+// Leaves room for the word below the download error notice.
+const PLACEHOLDER_SIZE = 40;
+
 const WordCard = ({word}) => {
-  const {isShort} = useLayout();
+  const pictureSize = useLayout().isShort ? 116 : 188;
+  const hasImageError = useAppStore(state =>
+    isErrorStatus(selectMediaStatus(state, word.imageKey)),
+  );
 
   return (
     <Card style={styles.card}>
@@ -21,7 +29,7 @@ const WordCard = ({word}) => {
         <WordPicture
           imageKey={word.imageKey}
           label={`Picture: ${word.english}`}
-          size={isShort ? 116 : 188}
+          size={hasImageError ? PLACEHOLDER_SIZE : pictureSize}
         />
         <View style={styles.fullScreenButton}>
           <FullScreenButton itemId={word.id} />

@@ -36,8 +36,12 @@ const AudioPrompt = ({form, size, onErrorChange}) => {
         onPress={() => playPrompt(false)}
         style={[
           styles.button,
-          styles.playButton,
-          {width: size, height: size, borderRadius: size / 3},
+          {
+            width: size,
+            height: size,
+            borderRadius: size / 3,
+            borderBottomLeftRadius: radii.tight,
+          },
         ]}>
         <Icon
           name={isPlaying ? 'volume-high' : 'play'}
@@ -60,7 +64,6 @@ const AudioPrompt = ({form, size, onErrorChange}) => {
 
 const styles = StyleSheet.create({
   button: {alignItems: 'center', justifyContent: 'center'},
-  playButton: {borderBottomLeftRadius: radii.tight},
   slowButton: {width: 54, height: 54, borderRadius: 27},
 });
 

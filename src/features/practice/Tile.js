@@ -15,7 +15,7 @@ const MOVE_DURATION_MS = 180;
 
 const TileContent = ({tile, style}) => {
   const {isShort} = useLayout();
-  const minSize = isShort ? 42 : 58;
+  const minSize = isShort ? 44 : 58;
   const fontSize = tile.roman ? 20 : 28;
 
   return (
